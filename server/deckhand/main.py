@@ -1,0 +1,68 @@
+"""Entry point of `uvicorn deckhand.main:app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from deckhand.account.router import router as account_router
+from deckhand.advisor.router import router as advisor_router
+from deckhand.auth.router import router as auth_router
+from deckhand.billing.router import router as billing_router
+from deckhand.builder.router import router as builder_router
+from deckhand.cards.router import router as cards_router
+from deckhand.clans.realtime import mount_war_socket
+from deckhand.clans.router import router as clans_router
+from deckhand.coach.router import router as coach_router
+from deckhand.errors import register_error_handlers
+from deckhand.health.router import router as health_router
+from deckhand.logs import configure_logging
+from deckhand.meta.router import router as meta_router
+from deckhand.players.router import router as players_router
+from deckhand.resources import Resources
+from deckhand.schemas import ErrorResponse
+from deckhand.settings import Settings
+from deckhand.war_decks.router import router as war_decks_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    billing_router,
+    account_router,
+    cards_router,
+    meta_router,
+    builder_router,
+    players_router,
+    clans_router,
+    coach_router,
+    advisor_router,
+    war_decks_router,
+]
+GZIP_LEVEL = 5
+
+
+def create_app(resources: Resources) -> FastAPI:
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        configure_logging()
+        yield
+        await resources.close()
+
+    app = FastAPI(
+        title="Deckhand",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.resources = resources
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    mount_war_socket(app, resources)
+    return app
+
+
+app = create_app(Resources(Settings()))
