@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {act, screen} from '@testing-library/react-native';
+import {useProfileStore} from '~/store/profileStore';
+import {renderApp, restartApp} from '../dev/testing/renderApp';
+
+describe('phone storage', () => {
+  it('keeps the linked tag across a restart', async () => {
+    const {services} = await renderApp({playerTag: '#2PP'});
+
+    await restartApp(services);
+
+    expect(useProfileStore.getState().playerTag).toBe('#2PP');
+  });
+
+  it('keeps a copy of a damaged entry', async () => {
+    const {services} = await renderApp();
+    await AsyncStorage.setItem('profile', '{"state":');
+
+    await restartApp(services);
+
+    expect(await AsyncStorage.getItem('profile.damaged')).toBe('{"state":');
+  });
+
+  it('tells the player when a write fails', async () => {
+    await renderApp();
+    jest
+      .spyOn(AsyncStorage, 'setItem')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await act(async () => useProfileStore.getState().linkPlayer('#2PP'));
+
+    expect(await screen.findByText('Couldn’t save to this phone')).toBeTruthy();
+  });
+});

@@ -1,0 +1,3 @@
+import type {BillingService} from '~/services/billingService';
+
+export class FakeBilling implements BillingService {}

@@ -1,0 +1,3 @@
+import type {FakeServer} from './fakeServer';
+
+export function addBattlesRoutes(_server: FakeServer): void {}

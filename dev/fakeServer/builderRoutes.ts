@@ -1,0 +1,3 @@
+import type {FakeServer} from './fakeServer';
+
+export function addBuilderRoutes(_server: FakeServer): void {}

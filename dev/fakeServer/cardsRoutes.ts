@@ -1,0 +1,3 @@
+import type {FakeServer} from './fakeServer';
+
+export function addCardsRoutes(_server: FakeServer): void {}

@@ -1,0 +1,3 @@
+import type {FakeServer} from './fakeServer';
+
+export function addCoachRoutes(_server: FakeServer): void {}

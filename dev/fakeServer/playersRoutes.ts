@@ -1,0 +1,3 @@
+import type {FakeServer} from './fakeServer';
+
+export function addPlayersRoutes(_server: FakeServer): void {}

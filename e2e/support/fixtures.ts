@@ -1,0 +1,59 @@
+import {test as base, expect, type Page} from '@playwright/test';
+
+// Chromium logs every failed request itself, including the failures that tests provoke.
+const BROWSER_NETWORK_MESSAGE =
+  /Failed to load resource|WebSocket connection to|GL Driver Message/;
+
+/** Playwright's `test`, failing on any console error, console warning or uncaught exception. */
+export const test = base.extend({
+  page: async ({page}, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', error => problems.push(error.stack ?? error.message));
+    page.on('console', message => {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !BROWSER_NETWORK_MESSAGE.test(message.text())) {
+        problems.push(message.text());
+      }
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export {expect};
+
+/** Opens the app past onboarding, with `playerTag` linked if given. */
+export async function openApp(
+  page: Page,
+  {playerTag = null as string | null} = {},
+): Promise<void> {
+  await seedStore(page, 'profile', {playerTag, hasFinishedOnboarding: true});
+  await page.goto('/');
+}
+
+/** Gives a persisted store its state before the app first starts. A reload keeps later changes. */
+export async function seedStore(
+  page: Page,
+  name: string,
+  state: object,
+  version = 1,
+): Promise<void> {
+  await page.addInitScript(
+    ([key, json]) =>
+      localStorage.setItem(key, localStorage.getItem(key) ?? json),
+    [name, JSON.stringify({state, version})] as const,
+  );
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', {name, exact: true}).click();
+}
+
+/** Saves `screenshots/<width>/<name>.png` once fonts, images and springs have settled. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(600);
+  await page.screenshot({
+    path: `screenshots/${page.viewportSize()?.width}/${name}.png`,
+  });
+}

@@ -1,0 +1,28 @@
+import {useEffect, useState} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
+import {configureHttpClient} from '~/api/client';
+import {subscribeToDeviceState} from '~/api/deviceState';
+import {deleteExpiredCacheEntries} from '~/api/queryClient';
+import {restoreAccount} from '~/api/restoreAccount';
+import {useServices} from '~/services/servicesContext';
+import {hydrateStores} from '~/store/createPersistedStore';
+
+/** Returns true once stored data is loaded. A failed read goes to the nearest error boundary. */
+export function useAppStartup(): boolean {
+  const services = useServices();
+  const {showBoundary} = useErrorBoundary();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    configureHttpClient(services.server);
+    subscribeToDeviceState();
+    hydrateStores()
+      .then(() => restoreAccount(services))
+      .then(() => setIsReady(true), showBoundary)
+      .then(deleteExpiredCacheEntries)
+      // Expired entries are also dropped when read, so a failed cleanup only costs space.
+      .catch(() => {});
+  }, [services, showBoundary]);
+
+  return isReady;
+}

@@ -1,0 +1,7 @@
+import type {ScreenMap} from '../screenMap';
+
+export type AdvisorParamList = {
+  UpgradeAdvisor: undefined;
+};
+
+export const advisorScreens: ScreenMap<AdvisorParamList> = {};

@@ -1,0 +1,7 @@
+import type {ScreenMap} from '../screenMap';
+
+export type WarDecksParamList = {
+  WarDeckBuilder: undefined;
+};
+
+export const warDecksScreens: ScreenMap<WarDecksParamList> = {};

@@ -1,0 +1,6 @@
+import type {ComponentType} from 'react';
+
+/** One component per route. A screen reads its params with `useRouteParams`. */
+export type ScreenMap<ParamList> = Partial<
+  Record<keyof ParamList, ComponentType>
+>;
