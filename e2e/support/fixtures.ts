@@ -1,3 +1,4 @@
+import {randomInt} from 'node:crypto';
 import {test as base, expect, type Page} from '@playwright/test';
 
 // Chromium logs every failed request itself, including the failures that tests provoke.
@@ -6,6 +7,11 @@ const BROWSER_NETWORK_MESSAGE =
 
 /** Playwright's `test`, failing on any console error, console warning or uncaught exception. */
 export const test = base.extend({
+  // Each test is its own client, so the server's per-address rate limits do not span tests.
+  extraHTTPHeaders: async ({extraHTTPHeaders}, runTest) => {
+    const clientAddress = `10.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}`;
+    await runTest({...extraHTTPHeaders, 'X-Forwarded-For': clientAddress});
+  },
   page: async ({page}, runTest) => {
     const problems: string[] = [];
     page.on('pageerror', error => problems.push(error.stack ?? error.message));
@@ -39,8 +45,12 @@ export async function seedStore(
   version = 1,
 ): Promise<void> {
   await page.addInitScript(
-    ([key, json]) =>
-      localStorage.setItem(key, localStorage.getItem(key) ?? json),
+    ([key, json]) => {
+      // Init scripts also run on about:blank, where reading localStorage throws.
+      if (location.protocol === 'http:') {
+        localStorage.setItem(key, localStorage.getItem(key) ?? json);
+      }
+    },
     [name, JSON.stringify({state, version})] as const,
   );
 }
