@@ -1,0 +1,4 @@
+<resources>
+    <color name="launch_background">#123268</color>
+    <color name="accent">#FFCD2E</color>
+</resources>
