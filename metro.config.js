@@ -1,3 +1,7 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The address is inlined by Babel, so transforms cached for another address must not be reused.
+  cacheVersion: process.env.DECKHAND_SERVER_URL ?? 'development',
+  resolver: {blockList: [/[/\\]\.venv[/\\]/]},
+});
