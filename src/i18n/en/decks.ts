@@ -1,1 +1,1 @@
-export const decks = {} as const;
+export const decks = {card: {unknown: 'Unknown card'}} as const;
