@@ -21,6 +21,11 @@ def convert_level(api_level: int, api_max_level: int) -> int:
     return api_level + MAX_LEVEL - api_max_level
 
 
+def get_played_form(bitmask: int | None) -> int:
+    """Return 0, `EVOLUTION_BIT` or `HERO_BIT`. With both bits set, the evolution is played."""
+    return (bitmask & EVOLUTION_BIT or bitmask & HERO_BIT) if bitmask else 0
+
+
 class IconUrls(GameModel):
     medium: str
 
@@ -42,6 +47,32 @@ class CatalogCard(GameModel):
     @property
     def has_hero(self) -> bool:
         return bool(self.max_evolution_level & HERO_BIT)
+
+
+class CollectionCard(GameModel):
+    """A card or tower troop in a profile."""
+
+    id: CardId
+    name: str
+    rarity: Rarity
+    api_level: ApiLevel = Field(alias="level")
+    api_max_level: ApiMaxLevel = Field(alias="maxLevel")
+    # Spare copies.
+    count: int = 0
+    # The forms that the player owns, also in `currentDeck`, where they need not be equipped.
+    owned_forms: int = Field(default=0, alias="evolutionLevel")
+
+    @property
+    def level(self) -> int:
+        return convert_level(self.api_level, self.api_max_level)
+
+    @property
+    def owns_evolution(self) -> bool:
+        return bool(self.owned_forms & EVOLUTION_BIT)
+
+    @property
+    def owns_hero(self) -> bool:
+        return bool(self.owned_forms & HERO_BIT)
 
 
 class GameCatalog(GameModel):

@@ -27,9 +27,9 @@ ItemT = TypeVar("ItemT")
 
 
 class GameModel(BaseModel):
-    """Reads camelCase keys and ignores unknown ones."""
+    """Reads camelCase keys and ignores unknown ones. Frozen, because cached values are shared."""
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, frozen=True)
 
 
 def clean_name(name: str) -> str:
@@ -43,6 +43,10 @@ def describe_validation_error(error: ValidationError) -> str:
     return f"{location}: {first_error['msg']}" if location else first_error["msg"]
 
 
+def log_skipped_entry(cause: str, *, count: int = 1) -> None:
+    logger.warning("game_api_entry_skipped", cause=cause, count=count)
+
+
 def _parse_game_time(value: object) -> object:
     # The API uses the ISO 8601 basic format, `20270102T080503.403Z`, which pydantic does not read.
     return datetime.fromisoformat(value) if isinstance(value, str) else value
@@ -52,7 +56,7 @@ def _omit_malformed_item(value: object, validate: ValidatorFunctionWrapHandler) 
     try:
         return validate(value)
     except ValidationError as error:
-        logger.warning("game_api_entry_skipped", cause=describe_validation_error(error))
+        log_skipped_entry(describe_validation_error(error))
         raise PydanticOmit from error
 
 
