@@ -3,15 +3,19 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {I18nextProvider} from 'react-i18next';
-import {View} from 'react-native';
+import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import {CardCatalogProvider} from '~/api/cards';
 import {queryClient} from '~/api/queryClient';
+import {Background} from '~/components/ui/background';
+import {ToastHost} from '~/components/ui/toastHost';
 import {useAppStartup} from '~/hooks/useAppStartup';
 import {i18n} from '~/i18n/i18n';
 import {navigationRef} from '~/navigation/navigationRef';
+import {navigationTheme} from '~/navigation/navigationTheme';
 import {RootNavigator} from '~/navigation/rootNavigator';
+import {RecoveryScreen} from '~/screens/recovery';
 import type {Services} from '~/services/services';
 import {ServicesContext} from '~/services/servicesContext';
 
@@ -26,10 +30,11 @@ export default function App({services}: AppProps): ReactElement {
         <I18nextProvider i18n={i18n}>
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
-              <ErrorBoundary fallback={null}>
+              <StatusBar barStyle="light-content" />
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
                 <AppContent />
               </ErrorBoundary>
-              <Toast />
+              <ToastHost />
             </QueryClientProvider>
           </ServicesContext>
         </I18nextProvider>
@@ -41,11 +46,13 @@ export default function App({services}: AppProps): ReactElement {
 function AppContent(): ReactElement {
   const isReady = useAppStartup();
   if (!isReady) {
-    return <View />;
+    return <Background />;
   }
   return (
-    <NavigationContainer ref={navigationRef}>
-      <RootNavigator />
-    </NavigationContainer>
+    <CardCatalogProvider>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+        <RootNavigator />
+      </NavigationContainer>
+    </CardCatalogProvider>
   );
 }

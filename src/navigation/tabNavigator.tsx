@@ -1,4 +1,7 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {BuilderScreen} from '~/screens/builder';
 import {DecksScreen} from '~/screens/decks';
@@ -6,12 +9,17 @@ import {MoreScreen} from '~/screens/more';
 import {SessionScreen} from '~/screens/session';
 import {StatsScreen} from '~/screens/stats';
 import type {TabParamList} from './paramLists';
+import {TabBar} from './tabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{headerShown: false}}>
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Decks" component={DecksScreen} />
       <Tabs.Screen name="Builder" component={BuilderScreen} />
       <Tabs.Screen name="Session" component={SessionScreen} />

@@ -1,0 +1,50 @@
+import Info from 'lucide-react-native/icons/info';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from './button';
+import {Dialog} from './dialog';
+import {IconButton} from './iconButton';
+
+interface InfoButtonProps {
+  title: string;
+  message: string;
+}
+
+/** Explains a figure in a dialog. Its 44 px target takes only the icon's space in the layout. */
+export function InfoButton({title, message}: InfoButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = (): void => setIsOpen(false);
+
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon={Info}
+        iconSize={16}
+        label={t('common.about', {title})}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      />
+      <Dialog
+        isVisible={isOpen}
+        title={title}
+        message={message}
+        onClose={closeDialog}
+        actions={
+          <Button
+            isFlexible
+            variant="blue"
+            label={t('common.gotIt')}
+            onPress={closeDialog}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {marginVertical: -14, marginHorizontal: -11},
+});
