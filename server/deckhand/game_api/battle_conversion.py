@@ -13,6 +13,7 @@ from deckhand.game_api.battle_payloads import (
     RawCard,
     RawParticipant,
     RawRound,
+    RawTowers,
     parse_raw_battle_log,
 )
 from deckhand.game_api.battles import (
@@ -22,6 +23,7 @@ from deckhand.game_api.battles import (
     Participant,
     PlayedCard,
     RoundSide,
+    TowerHitPoints,
 )
 from deckhand.game_api.card_payloads import EVOLUTION_BIT, HERO_BIT, convert_level, get_played_form
 from deckhand.game_api.payloads import clean_name
@@ -78,6 +80,12 @@ def _convert_card(card: RawCard) -> PlayedCard:
     )
 
 
+def _convert_towers(side: RawTowers) -> TowerHitPoints | None:
+    king = side.get("kingTowerHitPoints")
+    princesses = [points for points in side.get("princessTowersHitPoints") or [] if points > 0]
+    return None if king is None else TowerHitPoints(king=king, princesses=princesses)
+
+
 def _convert_participant(participant: RawParticipant, has_leak: bool) -> Participant:
     clan, tower_troops = participant.get("clan"), participant.get("supportCards")
     return Participant(
@@ -88,6 +96,7 @@ def _convert_participant(participant: RawParticipant, has_leak: bool) -> Partici
         cards=[_convert_card(card) for card in participant["cards"]],
         tower_troop=_convert_card(tower_troops[0]) if tower_troops else None,
         elixir_leaked=participant.get("elixirLeaked") if has_leak else None,
+        towers=_convert_towers(participant),
         starting_trophies=participant.get("startingTrophies"),
         trophy_change=participant.get("trophyChange"),
     )
@@ -101,6 +110,7 @@ def _convert_rounds(
             crowns=side["crowns"],
             cards=[_convert_card(card) for card in side["cards"]],
             elixir_leaked=side.get("elixirLeaked") if has_leak else None,
+            towers=_convert_towers(side),
         )
 
     pairs = zip(player.get("rounds") or [], opponent.get("rounds") or [], strict=False)
@@ -127,5 +137,6 @@ def _summarize_duel(
             "crowns": sum(item.result is winning_result for item in rounds),
             "cards": sides[0].cards,
             "elixir_leaked": round(fmean(leaks), 2) if leaks else None,
+            "towers": None,
         }
     )

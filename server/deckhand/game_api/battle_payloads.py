@@ -26,7 +26,12 @@ class RawCard(TypedDict):
     evolutionLevel: NotRequired[int | None]
 
 
-class RawRound(TypedDict):
+class RawTowers(TypedDict):
+    kingTowerHitPoints: NotRequired[int | None]
+    princessTowersHitPoints: NotRequired[list[int] | None]
+
+
+class RawRound(RawTowers):
     crowns: Crowns
     cards: list[RawCard]
     elixirLeaked: NotRequired[Elixir | None]
@@ -36,7 +41,7 @@ class RawClan(TypedDict):
     name: str
 
 
-class RawParticipant(TypedDict):
+class RawParticipant(RawTowers):
     tag: GameTag
     name: NotRequired[str | None]
     clan: NotRequired[RawClan | None]

@@ -24,6 +24,14 @@ class PlayedCard(GameModel):
     is_hero: bool = False
 
 
+class TowerHitPoints(GameModel):
+    """What remained at the end of a battle or round."""
+
+    king: int
+    # Destroyed towers are left out.
+    princesses: list[int]
+
+
 class Participant(GameModel):
     tag: str
     name: str
@@ -35,6 +43,8 @@ class Participant(GameModel):
     tower_troop: PlayedCard | None
     # In a duel, the mean of the rounds. `None` for boat defenses and altered elixir rates.
     elixir_leaked: float | None
+    # `None` when not reported, and in a duel, whose rounds have their own.
+    towers: TowerHitPoints | None = None
     # In a challenge these two count wins, not trophies.
     starting_trophies: int | None
     trophy_change: int | None
@@ -44,6 +54,7 @@ class RoundSide(GameModel):
     crowns: int
     cards: list[PlayedCard]
     elixir_leaked: float | None
+    towers: TowerHitPoints | None = None
 
 
 class GameRound(GameModel):
