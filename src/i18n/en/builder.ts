@@ -1,1 +1,4 @@
-export const builder = {} as const;
+export const builder = {
+  saved: 'Saved to My decks',
+  alreadySaved: 'Already in My decks',
+} as const;
