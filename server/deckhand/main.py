@@ -10,6 +10,8 @@ from deckhand.account.router import router as account_router
 from deckhand.advisor.router import router as advisor_router
 from deckhand.auth.router import router as auth_router
 from deckhand.billing.router import router as billing_router
+from deckhand.billing.store_verifier import StoreVerifier
+from deckhand.billing.verifier import PurchaseVerifier
 from deckhand.builder.router import router as builder_router
 from deckhand.cards.router import router as cards_router
 from deckhand.clans.realtime import mount_war_socket
@@ -42,7 +44,9 @@ ROUTERS = [
 GZIP_LEVEL = 5
 
 
-def create_app(resources: Resources) -> FastAPI:
+def create_app(
+    resources: Resources, *, purchase_verifier: PurchaseVerifier | None = None
+) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         configure_logging()
@@ -57,6 +61,7 @@ def create_app(resources: Resources) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.resources = resources
+    app.state.purchase_verifier = purchase_verifier or StoreVerifier(resources)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     register_error_handlers(app)
     for router in ROUTERS:
