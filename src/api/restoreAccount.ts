@@ -1,3 +1,9 @@
 import type {Services} from '~/services/services';
+import {loadAccessToken} from './accessToken';
+import {installAuthInterceptors} from './authInterceptors';
 
-export async function restoreAccount(_services: Services): Promise<void> {}
+/** Reads only the device, so that startup never waits for the network. */
+export async function restoreAccount({secrets}: Services): Promise<void> {
+  await loadAccessToken(secrets);
+  installAuthInterceptors();
+}

@@ -2,7 +2,7 @@ import type {ScreenMap} from '../screenMap';
 
 export type AccountParamList = {
   Settings: undefined;
-  SignIn: undefined;
+  SignIn: {hasSessionEnded?: boolean; mode?: 'signIn' | 'signUp'} | undefined;
   Paywall: undefined;
 };
 
