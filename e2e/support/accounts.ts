@@ -37,9 +37,10 @@ export async function signInAs(
   }
 
   await seedStore(page, 'account', {account, hasToken: true});
-  await page.addInitScript(
-    value => localStorage.setItem('secret.accessToken', value),
-    token,
-  );
+  await page.addInitScript(value => {
+    if (location.protocol === 'http:') {
+      localStorage.setItem('secret.accessToken', value);
+    }
+  }, token);
   return email;
 }

@@ -32,17 +32,22 @@ class AppStoreClient:
         self._issuer_id = issuer_id
         self._key_id = key_id
         self._private_key = private_key
-        self._base_urls = [PRODUCTION_URL, SANDBOX_URL] if allow_sandbox else [PRODUCTION_URL]
+        self._allow_sandbox = allow_sandbox
 
     async def fetch_purchase(self, original_transaction_id: str) -> VerifiedPurchase:
-        for base_url in self._base_urls:
-            response = await self._http_client.get(
-                f"{base_url}/inApps/v1/subscriptions/{original_transaction_id}",
-                headers={"Authorization": f"Bearer {self._create_request_token()}"},
-            )
-            if response.status_code not in (400, 404):
-                return _parse_statuses(response.raise_for_status().json(), original_transaction_id)
-        raise InvalidPurchaseError("The App Store does not know this transaction id.")
+        response = await self._fetch_statuses(PRODUCTION_URL, original_transaction_id)
+        # Production answers 404 for a sandbox purchase, and 401 until the app's first release.
+        if self._allow_sandbox and response.status_code in (401, 404):
+            response = await self._fetch_statuses(SANDBOX_URL, original_transaction_id)
+        if response.status_code in (400, 404):
+            raise InvalidPurchaseError("The App Store does not know this transaction id.")
+        return _parse_statuses(response.raise_for_status().json(), original_transaction_id)
+
+    async def _fetch_statuses(self, base_url: str, transaction_id: str) -> httpx.Response:
+        return await self._http_client.get(
+            f"{base_url}/inApps/v1/subscriptions/{transaction_id}",
+            headers={"Authorization": f"Bearer {self._create_request_token()}"},
+        )
 
     def _create_request_token(self) -> str:
         now = datetime.now(UTC)
