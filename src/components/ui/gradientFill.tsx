@@ -8,7 +8,7 @@ interface GradientFillProps {
 }
 
 /** Paints a vertical gradient behind its siblings. The parent needs `overflow: 'hidden'`. */
-export const GradientFill = memo(function GradientFill({
+export const GradientFill = memo(function VerticalGradient({
   gradient,
 }: GradientFillProps): ReactElement {
   const gradientId = useId();
