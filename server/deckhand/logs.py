@@ -1,13 +1,21 @@
-"""Structured logging: JSON lines, or readable text when stderr is a terminal."""
+"""Structured logging."""
 
 import logging
-import sys
+from typing import Literal
 
 import structlog
+
+from deckhand.settings import EnvironmentSettings
+
+
+class LogSettings(EnvironmentSettings):
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_format: Literal["json", "text"] = "json"
 
 
 def configure_logging() -> None:
     """Send structlog's and the standard library's records through one stderr handler."""
+    settings = LogSettings()
     shared_processors: list[structlog.typing.Processor] = [
         structlog.stdlib.add_log_level,
         structlog.stdlib.add_logger_name,
@@ -21,14 +29,14 @@ def configure_logging() -> None:
     )
     renderer: structlog.typing.Processor = (
         structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
-        if sys.stderr.isatty()
+        if settings.log_format == "text"
         else structlog.processors.JSONRenderer()
     )
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=shared_processors)
     )
-    logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
+    logging.basicConfig(handlers=[handler], level=settings.log_level, force=True)
     logging.getLogger("httpx").setLevel(logging.WARNING)
     for logger_name in ("uvicorn", "uvicorn.access"):
         uvicorn_logger = logging.getLogger(logger_name)
