@@ -5,11 +5,11 @@ from typing import Literal
 
 from pydantic import Field
 
+from deckhand.battles.modes import MetaMode
 from deckhand.cards.deck import Deck
-from deckhand.meta.trophy_bands import TrophyBand, TrophyBandId
+from deckhand.cards.trophy_bands import TrophyBand
 from deckhand.schemas import ApiModel
 
-MetaMode = Literal["ladder", "ranked", "classic"]
 ArchetypeFamily = Literal["beatdown", "control", "cycle", "bait", "bridgeSpam", "siege"]
 CardFormName = Literal["base", "evolution", "hero"]
 
@@ -50,14 +50,22 @@ class MetaDeck(WinRecord):
     usage_change: float | None
 
 
+class TrophyBandRange(ApiModel):
+    """Both bounds are inclusive; the highest band has no upper bound."""
+
+    id: TrophyBand
+    min_trophies: int
+    max_trophies: int | None
+
+
 class MetaDeckList(MetaContext):
     items: list[MetaDeck] = Field(description="Most played first.")
     min_battles: int = Field(description="Decks with fewer battles are not listed.")
-    trophy_band: TrophyBandId | None = Field(description="The band that `items` covers.")
+    trophy_band: TrophyBand | None = Field(description="The band that `items` covers.")
     is_band_fallback: bool = Field(
         description="The requested band has too few decks, so `items` covers all of ladder."
     )
-    trophy_bands: list[TrophyBand] = Field(description="Empty outside ladder.")
+    trophy_bands: list[TrophyBandRange] = Field(description="Ascending; empty outside ladder.")
 
 
 class DailyStat(ApiModel):
