@@ -51,9 +51,9 @@ export const SAMPLE_DECK_LIST: MetaDeckList = {
   isBandFallback: false,
   trophyBands: [
     {id: 'under5000', minTrophies: 0, maxTrophies: 4_999},
-    {id: '5000to7999', minTrophies: 5_000, maxTrophies: 7_999},
-    {id: '8000to10999', minTrophies: 8_000, maxTrophies: 10_999},
-    {id: '11000plus', minTrophies: 11_000, maxTrophies: null},
+    {id: 'from5000', minTrophies: 5_000, maxTrophies: 7_999},
+    {id: 'from8000', minTrophies: 8_000, maxTrophies: 10_999},
+    {id: 'from11000', minTrophies: 11_000, maxTrophies: null},
   ],
 };
 

@@ -3,9 +3,12 @@ import {milliseconds} from 'date-fns/milliseconds';
 import type {MetaMode} from '~/domain/deck';
 import {callApi} from './client';
 import {getOfflinePersister} from './queryClient';
-import type {LevelEstimate, MetaDeckDetail, MetaDeckList} from './schema';
-
-export type TrophyBandId = NonNullable<MetaDeckList['trophyBand']>;
+import type {
+  LevelEstimate,
+  MetaDeckDetail,
+  MetaDeckList,
+  TrophyBand,
+} from './schema';
 
 interface PlayerLevels {
   meanLevel: number;
@@ -17,7 +20,7 @@ const META_STALE_TIME_MS = milliseconds({minutes: 5});
 /** Only ladder has trophy bands; other modes ignore `trophyBand`. */
 export function useMetaDecks(
   mode: MetaMode,
-  trophyBand: TrophyBandId | null = null,
+  trophyBand: TrophyBand | null = null,
 ): UseQueryResult<MetaDeckList> {
   const query = mode === 'ladder' && trophyBand ? {mode, trophyBand} : {mode};
   return useQuery<MetaDeckList>({
