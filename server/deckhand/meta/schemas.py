@@ -106,7 +106,7 @@ class MetaDeckDetail(MetaContext):
     family: ArchetypeFamily
     deck: Deck
     has_observed_arrangement: bool = Field(
-        description="If false, `deck` is in id order, without forms or tower troop."
+        description="If false, `deck` is in a legal slot order, without forms or tower troop."
     )
     avg_elixir: float
     cycle_cost: float = Field(description="Elixir of the four cheapest cards.")

@@ -1,0 +1,110 @@
+"""Everything that one refresh computed. Requests read a snapshot and never the battles."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from functools import cached_property
+from uuid import UUID
+
+import numpy as np
+from scipy.special import expit, logit
+
+from deckhand.battles.modes import MetaMode
+from deckhand.cards.catalog import CardCatalog
+from deckhand.cards.trophy_bands import TrophyBand
+from deckhand.meta.deck_lists import DeckListKey, build_deck_lists
+from deckhand.meta.rollups.deck_index import NOT_FOUND
+from deckhand.meta.rollups.modes import ModeStatistics
+from deckhand.meta.schemas import LevelEstimate, MetaContext, MetaDeckList
+from deckhand.meta.win_rates import LOSS, OUTCOME_COUNT, WIN, Outcomes, shrink_win_rate
+from deckhand.win_model.model import WinModel
+from deckhand.win_model.vocabulary import CardVocabulary
+
+
+@dataclass(frozen=True)
+class MetaSnapshot:
+    id: UUID
+    created_at: datetime
+    period_start: date
+    period_end: date
+    min_battles: int
+    is_sample_data: bool
+    catalog: CardCatalog
+    win_model: WinModel
+    modes: dict[MetaMode, ModeStatistics]
+
+    @property
+    def vocabulary(self) -> CardVocabulary:
+        return self.win_model.vocabulary
+
+    @cached_property
+    def deck_lists(self) -> dict[DeckListKey, MetaDeckList]:
+        """Slow on first use; the store evaluates it off the event loop."""
+        return {
+            key: deck_list
+            for mode, statistics in self.modes.items()
+            for key, deck_list in build_deck_lists(
+                statistics, self.get_context(mode), self.vocabulary, self.catalog, self.min_battles
+            )
+        }
+
+    def get_context(self, mode: MetaMode) -> MetaContext:
+        return MetaContext(
+            mode=mode,
+            period_start=self.period_start,
+            period_end=self.period_end,
+            updated_at=self.created_at,
+            is_sample_data=self.is_sample_data,
+            battle_count=self.modes[mode].battle_count,
+            average_win_rate=self.modes[mode].average_win_rate,
+        )
+
+    def get_deck_list(self, mode: MetaMode, band: TrophyBand | None = None) -> MetaDeckList:
+        """`band` applies to ladder only."""
+        return self.deck_lists[mode, band if mode == MetaMode.LADDER else None]
+
+    def get_deck_outcomes(self, mode: MetaMode, card_ids: Sequence[int]) -> Outcomes:
+        """Return the wins, losses and draws of any eight cards in the period."""
+        decks = self.modes[mode].decks
+        [row] = decks.find_rows(self.vocabulary.get_indexes([card_ids]))
+        if row == NOT_FOUND:
+            return np.zeros(OUTCOME_COUNT, dtype=np.int32)
+        return np.asarray(decks.outcomes[row])
+
+    def predict_field_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
+        """Return the model's win rate against the mode's opponents; the mean deck gets the average."""
+        statistics = self.modes[mode]
+        battle_count = max(statistics.battle_count, 1)
+        opponent_usage = statistics.cards.opponent_battles / battle_count
+        terms = self.win_model.calculate_field_terms(opponent_usage)
+        mean_deck_term = terms[:-1] @ statistics.cards.battles / battle_count
+        deck_term = terms[self.vocabulary.get_indexes(card_ids)].sum()
+        return float(expit(logit(statistics.average_win_rate) + deck_term - mean_deck_term))
+
+    def estimate_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
+        """Shrink the record toward the average or, for an unlisted deck, toward the model."""
+        outcomes = self.get_deck_outcomes(mode, card_ids)
+        if outcomes.sum() >= self.min_battles:
+            prior = self.modes[mode].average_win_rate
+        else:
+            prior = self.predict_field_win_rate(mode, card_ids)
+        return shrink_win_rate(float(outcomes[WIN]), float(outcomes[LOSS]), prior)
+
+    def estimate_at_levels(
+        self, mode: MetaMode, card_ids: Sequence[int], *, mean_level: float, trophies: int
+    ) -> LevelEstimate:
+        """Return the win rate to expect with the deck at `mean_level` and ladder `trophies`."""
+        base_win_rate = self.estimate_win_rate(mode, card_ids)
+        opponent_level = self.modes[mode].players.get_opponent_level(trophies)
+        # Classic sets every card to the same level.
+        level_gap = (
+            0.0
+            if opponent_level is None or mode == MetaMode.CLASSIC
+            else mean_level - opponent_level
+        )
+        return LevelEstimate(
+            win_rate=self.win_model.adjust_for_levels(base_win_rate, level_gap),
+            base_win_rate=base_win_rate,
+            opponent_level=opponent_level,
+            level_gap=level_gap,
+        )
