@@ -39,7 +39,8 @@ class Health(ApiModel):
 async def get_health(resources: AppResources) -> Health:
     """Answers 200 also when degraded, because the process still serves its snapshot."""
     database, redis = await asyncio.gather(
-        _check_dependency(_query_database(resources)), _check_dependency(resources.redis.ping())
+        _check_dependency(_query_database(resources)),
+        _check_dependency(resources.redis.echo("health")),
     )
     snapshot = get_snapshot_store(resources).snapshot
     age = datetime.now(UTC) - snapshot.created_at if snapshot else None

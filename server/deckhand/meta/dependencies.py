@@ -17,7 +17,9 @@ OptionalSnapshot = Annotated[MetaSnapshot | None, Depends(get_optional_snapshot)
 
 async def get_current_snapshot(snapshot: OptionalSnapshot) -> MetaSnapshot:
     if snapshot is None:
-        message = "No meta snapshot is published yet. Import battles, then run `deckhand refresh-meta`."
+        message = (
+            "No meta snapshot is published yet. Import battles, then run `deckhand refresh-meta`."
+        )
         raise ApiError(503, "meta_not_ready", message)
     return snapshot
 

@@ -72,7 +72,7 @@ class MetaSnapshot:
         return np.asarray(decks.outcomes[row])
 
     def predict_field_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
-        """Return the model's win rate against the mode's opponents; the mean deck gets the average."""
+        """Return the modelled win rate against the mode's opponents, centred on its average."""
         statistics = self.modes[mode]
         battle_count = max(statistics.battle_count, 1)
         opponent_usage = statistics.cards.opponent_battles / battle_count

@@ -37,7 +37,7 @@ class TrainingBattles:
 
 
 def build_pair_columns(card_count: int) -> tuple[NDArray[np.int32], NDArray[np.float32]]:
-    """Return the column and the sign of each ordered card pair; a card against itself has sign 0."""
+    """Return each ordered card pair's column and sign; a card against itself has sign 0."""
     first, second = np.triu_indices(card_count, k=1)
     columns = np.zeros((card_count, card_count), dtype=np.int32)
     columns[first, second] = columns[second, first] = card_count + np.arange(first.size)
