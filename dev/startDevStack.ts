@@ -1,6 +1,7 @@
 /** Entry point of `npm run dev`. docs/development.md describes the options. */
 import concurrently from 'concurrently';
 import {spawnSync} from 'node:child_process';
+import {PassThrough} from 'node:stream';
 import {setTimeout} from 'node:timers/promises';
 import {createChildEnvironment} from './stack/childEnvironment';
 import {loadEnvironment} from './stack/loadEnvironment';
@@ -32,6 +33,7 @@ async function startDevStack(): Promise<void> {
   const {result} = concurrently(
     processes.map(stackProcess => ({...stackProcess, env})),
     {
+      outputStream: createOutputStream(),
       prefix: 'name',
       prefixColors: ['auto'],
       killOthersOn: ['failure'],
@@ -59,6 +61,14 @@ function prepareDatabase(config: StackConfig, env: NodeJS.ProcessEnv): void {
   if (status !== 0) {
     process.exit(status ?? 1);
   }
+}
+
+/** Discards output after Ctrl-C: the interrupted servers only print tracebacks. */
+function createOutputStream(): PassThrough {
+  const stream = new PassThrough();
+  stream.pipe(process.stdout);
+  process.once('SIGINT', () => stream.unpipe().resume());
+  return stream;
 }
 
 async function waitForPort(port: number): Promise<void> {

@@ -9,7 +9,7 @@ from deckhand.settings import Settings
 from dev.databases import create_database, drop_database
 from dev.logins import STATUS_BY_TEST_EMAIL, TEST_PASSWORD, create_test_logins
 from dev.preflight import report_unavailable_services
-from dev.sample_data import has_snapshot, top_up_sample_data
+from dev.sample_data import load_snapshot_end, top_up_sample_data
 
 app = typer.Typer(callback=configure_logging, pretty_exceptions_enable=False)
 
@@ -23,7 +23,7 @@ def prepare_database(reset: bool = False, simulate: bool = False) -> None:
             drop_database(settings)
         create_database(settings)
     run_command(create_test_logins)
-    if simulate and not run_command(has_snapshot):
+    if simulate and run_command(load_snapshot_end) is None:
         add_missing_days()
     typer.echo(f"Test logins: {', '.join(STATUS_BY_TEST_EMAIL)} (password {TEST_PASSWORD})")
 
