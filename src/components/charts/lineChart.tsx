@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {joinDetails, MISSING_FIGURE} from '~/domain/format';
+import {useMeasuredWidth} from '~/hooks/useMeasuredWidth';
 import {colors, spacing, type ColorName} from '~/theme';
 import {AppText} from '../ui/appText';
 import {Inset} from '../ui/inset';
@@ -9,7 +10,8 @@ import {Row} from '../ui/row';
 import {computeLineChartLayout, type ChartPoint} from './lineChartLayout';
 import {LinePlot} from './linePlot';
 
-const AXIS_WIDTH = 42;
+const ESTIMATED_SIDE_MARGINS = 112;
+const AXIS_WIDTH = 36;
 const TICK_LABEL_HEIGHT = 16;
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
@@ -34,7 +36,7 @@ export function LineChart({
   height = 132,
 }: LineChartProps): ReactElement {
   const {t} = useTranslation();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useMeasuredWidth(ESTIMATED_SIDE_MARGINS);
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const latestIndex = points
     .map(point => point.value !== null)
@@ -105,22 +107,20 @@ export function LineChart({
               index + (nativeEvent.actionName === 'increment' ? 1 : -1),
             )
           }
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          onLayout={handleLayout}
           onStartShouldSetResponder={() => true}
           onResponderGrant={selectTouchedPoint}
           onResponderMove={selectTouchedPoint}
           style={[styles.plot, {height}]}>
-          {width > 0 && (
-            <LinePlot
-              layout={layout}
-              width={width}
-              height={height}
-              color={colors[color]}
-              referenceY={reference && layout.getY(reference.value)}
-              cursorX={layout.getX(index)}
-              cursorY={value === null ? undefined : layout.getY(value)}
-            />
-          )}
+          <LinePlot
+            layout={layout}
+            width={width}
+            height={height}
+            color={colors[color]}
+            referenceY={reference && layout.getY(reference.value)}
+            cursorX={layout.getX(index)}
+            cursorY={value === null ? undefined : layout.getY(value)}
+          />
         </View>
       </Row>
       <Row aria-hidden style={styles.horizontalAxis}>

@@ -28,6 +28,10 @@ export function DataStamp({
 }: DataStampProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  // Non-breaking spaces make the stamp wrap as a whole.
+  const stamp = t('common.updatedAt', {
+    time: formatDateTime(updatedAt),
+  }).replace(/ /g, '\u00A0');
   return (
     <Row>
       <AppText variant="caption" style={styles.text}>

@@ -9,10 +9,16 @@ import {IconButton} from './iconButton';
 interface InfoButtonProps {
   title: string;
   message: string;
+  /** Renders a full-size bevelled button, for a screen's header. */
+  isInHeader?: boolean;
 }
 
 /** Explains a figure in a dialog. Its 44 px target takes only the icon's space in the layout. */
-export function InfoButton({title, message}: InfoButtonProps): ReactElement {
+export function InfoButton({
+  title,
+  message,
+  isInHeader = false,
+}: InfoButtonProps): ReactElement {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
@@ -20,12 +26,12 @@ export function InfoButton({title, message}: InfoButtonProps): ReactElement {
   return (
     <>
       <IconButton
-        variant="plain"
+        variant={isInHeader ? 'blue' : 'plain'}
         icon={Info}
-        iconSize={16}
+        iconSize={isInHeader ? 20 : 16}
         label={t('common.about', {title})}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
+        style={!isInHeader && styles.inline}
       />
       <Dialog
         isVisible={isOpen}
@@ -46,5 +52,5 @@ export function InfoButton({title, message}: InfoButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: {marginVertical: -14, marginHorizontal: -11},
+  inline: {marginVertical: -14, marginHorizontal: -11},
 });

@@ -10,6 +10,8 @@ export const errors = {
   player_not_found: 'No player found for this tag',
   clan_not_found: 'Not in a clan',
   race_not_found: 'No war right now',
+  too_many_champions: 'A deck can hold two champions at most.',
+  not_enough_cards: 'There aren’t enough cards left to complete this deck.',
   card_not_found: 'This card isn’t in the card list.',
   meta_not_ready: 'The first battles are still being counted. Check back soon.',
   game_api_not_configured: 'This server isn’t connected to the game yet.',
