@@ -1,3 +1,61 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query
+
+from deckhand.billing.dependencies import ProAccount
+from deckhand.builder.card_pool import CardPool
+from deckhand.builder.collection import PlayerCollection
+from deckhand.builder.fill import fill_deck
+from deckhand.builder.schemas import FilledDeck, PartialDeckQuery, SuggestionList
+from deckhand.builder.suggestions import suggest_cards
+from deckhand.game_api.dependencies import UserGameApi
+from deckhand.game_api.tags import TagPath
+from deckhand.meta.dependencies import CurrentSnapshot
+from deckhand.meta.snapshot import MetaSnapshot
+from deckhand.players.collection import build_owned_cards
 
 router = APIRouter(tags=["builder"])
+
+
+async def fetch_collection(
+    _account: ProAccount, tag: TagPath, game_api: UserGameApi
+) -> PlayerCollection:
+    player = await game_api.fetch_player(tag)
+    return PlayerCollection(build_owned_cards(player.value))
+
+
+PartialDeck = Annotated[PartialDeckQuery, Query()]
+ProCollection = Annotated[PlayerCollection, Depends(fetch_collection)]
+
+
+# These routes are CPU-bound. FastAPI runs a synchronous route in its thread pool.
+@router.get("/meta/suggestions")
+def list_suggestions(query: PartialDeck, snapshot: CurrentSnapshot) -> SuggestionList:
+    return suggest_cards(_build_pool(snapshot, query), query.card_ids)
+
+
+@router.get("/meta/fill")
+def get_filled_deck(query: PartialDeck, snapshot: CurrentSnapshot) -> FilledDeck:
+    return fill_deck(_build_pool(snapshot, query), query.card_ids)
+
+
+@router.get("/players/{tag}/suggestions")
+def list_collection_suggestions(
+    query: PartialDeck, collection: ProCollection, snapshot: CurrentSnapshot
+) -> SuggestionList:
+    return suggest_cards(_build_pool(snapshot, query, collection), query.card_ids)
+
+
+@router.get("/players/{tag}/fill")
+def get_collection_filled_deck(
+    query: PartialDeck, collection: ProCollection, snapshot: CurrentSnapshot
+) -> FilledDeck:
+    return fill_deck(_build_pool(snapshot, query, collection), query.card_ids)
+
+
+def _build_pool(
+    snapshot: MetaSnapshot, query: PartialDeckQuery, collection: PlayerCollection | None = None
+) -> CardPool:
+    return CardPool(
+        snapshot, query.mode, collection=collection, excluded_card_ids=query.excluded_card_ids
+    )
