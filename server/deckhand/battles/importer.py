@@ -40,7 +40,7 @@ class ImportSummary:
 
     new_count: int = 0
     duplicate_count: int = 0
-    # Battles of modes without meta statistics, or with an incomplete deck.
+    # Battles of modes without meta statistics, or with an incomplete deck or impossible date.
     ignored_count: int = 0
     malformed_count: int = 0
 

@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
 from deckhand.battles.modes import META_MODES, MetaMode
@@ -14,6 +14,9 @@ from deckhand.game_api.card_payloads import convert_level, get_played_form
 
 MODE_CODE_BY_KIND = {BattleKind(mode): code for code, mode in enumerate(META_MODES)}
 LADDER_CODE = META_MODES.index(MetaMode.LADDER)
+# The meta period ends at the newest battle, so one wrong date in the future would empty it.
+MAX_CLOCK_SKEW = timedelta(days=1)
+EARLIEST_BATTLE_TIME = datetime(2016, 1, 1, tzinfo=UTC)
 
 
 class BattleRow(NamedTuple):
@@ -32,9 +35,10 @@ def build_rows(battles: Iterable[RawBattle]) -> list[BattleRow]:
     would understate those decks. Ranked and classic give the same two rows from either log.
     """
     rows = []
+    latest_time = datetime.now(UTC) + MAX_CLOCK_SKEW
     for battle in battles:
         mode = MODE_CODE_BY_KIND.get(classify_battle(battle))
-        if mode is None:
+        if mode is None or not EARLIEST_BATTLE_TIME <= battle["battleTime"] <= latest_time:
             continue
         player, opponent = battle["team"][0], battle["opponent"][0]
         player_record, opponent_record = _pack_side(player), _pack_side(opponent)

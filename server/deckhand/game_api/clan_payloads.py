@@ -26,6 +26,8 @@ class GameClanMember(GameModel):
 
 
 class GameClan(GameModel):
+    """A search result has no `member_list`."""
+
     tag: GameTag
     name: Name
     badge_id: int | None = None

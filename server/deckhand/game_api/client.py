@@ -10,12 +10,13 @@ from deckhand.game_api.card_payloads import GameCatalog
 from deckhand.game_api.clan_payloads import CurrentRace, GameClan, PastRace
 from deckhand.game_api.fetcher import Endpoint, Fetched, Fetcher
 from deckhand.game_api.payloads import Page
-from deckhand.game_api.player_payloads import GamePlayer, TaggedEntry
+from deckhand.game_api.player_payloads import GamePlayer, RankedPlayer
 from deckhand.game_api.quota import Priority
 from deckhand.game_api.transport import send_request
 from deckhand.resources import Resources
 
 MAX_RANKING_LENGTH = 1000
+MAX_SEARCH_LENGTH = 200
 
 ValueT = TypeVar("ValueT")
 
@@ -65,30 +66,24 @@ class GameApi:
 
     async def fetch_ranked_player_tags(self, location: str) -> list[str]:
         """`location` is `global` or a location id. The list is empty early in a season."""
-        path = f"/locations/{location}/pathoflegend/players"
-        return await self._fetch_tags(path, limit=MAX_RANKING_LENGTH)
+        return await self._fetch_ranking(f"/locations/{location}/pathoflegend/players")
 
     async def fetch_season_player_tags(self, season: str) -> list[str]:
         """`season` is a finished season's `YYYY-MM`."""
-        path = f"/locations/global/pathoflegend/{season}/rankings/players"
-        return await self._fetch_tags(path, limit=MAX_RANKING_LENGTH)
-
-    async def search_clan_tags(
-        self, *, location_id: int, min_members: int, min_score: int, limit: int
-    ) -> list[str]:
-        return await self._fetch_tags(
-            "/clans",
-            locationId=location_id,
-            minMembers=min_members,
-            minScore=min_score,
-            limit=limit,
+        return await self._fetch_ranking(
+            f"/locations/global/pathoflegend/{season}/rankings/players"
         )
 
-    async def _fetch_tags(self, path: str, **query: int) -> list[str]:
-        fetched = await self._fetch_endpoint(
-            Endpoint(f"{path}?{urlencode(query)}", "list", _parse_tags)
-        )
-        return fetched.value
+    async def search_clans(
+        self, *, location_id: int, min_members: int, min_score: int
+    ) -> list[GameClan]:
+        query = {"locationId": location_id, "minMembers": min_members, "minScore": min_score}
+        path = f"/clans?{urlencode(query)}&limit={MAX_SEARCH_LENGTH}"
+        return (await self._fetch_endpoint(Endpoint(path, "list", _parse_clans))).value
+
+    async def _fetch_ranking(self, path: str) -> list[str]:
+        endpoint = Endpoint(f"{path}?limit={MAX_RANKING_LENGTH}", "list", _parse_tags)
+        return (await self._fetch_endpoint(endpoint)).value
 
     async def _fetch_endpoint(self, endpoint: Endpoint[ValueT]) -> Fetched[ValueT]:
         fetcher = self._resources.get_singleton(Fetcher)
@@ -109,4 +104,8 @@ def _parse_past_races(content: bytes) -> list[PastRace]:
 
 
 def _parse_tags(content: bytes) -> list[str]:
-    return [entry.tag for entry in Page[TaggedEntry].model_validate_json(content).items]
+    return [entry.tag for entry in Page[RankedPlayer].model_validate_json(content).items]
+
+
+def _parse_clans(content: bytes) -> list[GameClan]:
+    return Page[GameClan].model_validate_json(content).items

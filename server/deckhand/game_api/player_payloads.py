@@ -52,7 +52,5 @@ class GamePlayer(GameModel):
     current_path_of_legend_season_result: RankedSeasonResult | None = None
 
 
-class TaggedEntry(GameModel):
-    """A player or clan in a ranking or search result."""
-
+class RankedPlayer(GameModel):
     tag: GameTag

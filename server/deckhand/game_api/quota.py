@@ -49,10 +49,10 @@ def _get_pause_key(resources: Resources, priority: Priority) -> str:
 
 async def _wait_for_pause(resources: Resources, priority: Priority) -> None:
     key = _get_pause_key(resources, priority)
-    code, milliseconds = await resources.redis.pipeline().get(key).pttl(key).execute()
+    code = await resources.redis.get(key)
     if code is None:
         return
-    seconds = milliseconds / 1000
+    seconds = await resources.redis.pttl(key) / 1000
     if seconds > MAX_PAUSE_WAIT_SECONDS:
         raise GameApiUnavailableError(
             OutageCode(code.decode()),

@@ -1,8 +1,10 @@
 """Raw game API payloads. Levels given to the factories are in-game levels."""
 
+import asyncio
 from datetime import UTC, datetime
 
 from deckhand.cards.catalog import DEFAULT_TOWER_TROOP_ID, get_bundled_catalog
+from deckhand.game_api.settings import load_game_api_settings
 
 PLAYER_TAG = "#2PP"
 OPPONENT_TAG = "#8QQ"
@@ -187,3 +189,14 @@ def make_past_race(clans, **fields):
 
 def make_page(items):
     return {"items": list(items), "paging": {"cursors": {}}}
+
+
+def override_game_api_settings(resources, **values):
+    settings = resources.get_singleton(load_game_api_settings)
+    for name, value in values.items():
+        setattr(settings, name, value)
+
+
+async def wait_forever(_request):
+    """An `http_stub` handler for a game API that never answers."""
+    await asyncio.Event().wait()
