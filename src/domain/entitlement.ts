@@ -1,9 +1,15 @@
 import type {Entitlement} from '~/api/schema';
 
-/** A verified entitlement holds until `expiresAt`, also without a connection. */
+/** A verified status holds until `expiresAt`, also without a connection. */
+export function getEntitlementStatus({
+  status,
+  expiresAt,
+}: Entitlement): Entitlement['status'] {
+  return Date.parse(expiresAt) > Date.now() ? status : 'expired';
+}
+
 export function isProEntitlement(
   entitlement: Entitlement | null | undefined,
-  now: Date = new Date(),
 ): boolean {
-  return !!entitlement?.pro && new Date(entitlement.expiresAt) > now;
+  return !!entitlement && getEntitlementStatus(entitlement) !== 'expired';
 }

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '~/components/ui/button';
+import {Dialog} from '~/components/ui/dialog';
+import type {Checkout} from '~/hooks/useCheckout';
+
+interface CheckoutDialogProps {
+  checkout: Checkout;
+}
+
+/** Explains why a purchase or restore did not unlock Pro. */
+export function CheckoutDialog({
+  checkout: {problem, dismissProblem},
+}: CheckoutDialogProps): ReactElement | null {
+  const {t} = useTranslation();
+  if (problem === null) {
+    return null;
+  }
+  return (
+    <Dialog
+      isVisible
+      title={t(`account.outcomes.${problem}.title`)}
+      message={t(`account.outcomes.${problem}.message`)}
+      onClose={dismissProblem}
+      actions={
+        <Button
+          isFlexible
+          variant="blue"
+          label={t('common.gotIt')}
+          onPress={dismissProblem}
+        />
+      }
+    />
+  );
+}

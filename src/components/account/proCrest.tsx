@@ -1,0 +1,50 @@
+import Crown from 'lucide-react-native/icons/crown';
+import {useId, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, Path, RadialGradient, Stop} from 'react-native-svg';
+import {colors} from '~/theme';
+import {Emblem} from './emblem';
+
+const WIDTH = 280;
+const HEIGHT = 104;
+const RAY_COUNT = 14;
+const RAYS_PATH = Array.from({length: RAY_COUNT}, (_, index) => {
+  const [start, end] = [index, index + 0.5].map(step => {
+    const angle = (2 * Math.PI * step) / RAY_COUNT;
+    return `${Math.cos(angle)} ${Math.sin(angle)}`;
+  });
+  return `M0 0L${start}L${end}Z`;
+}).join('');
+
+/** The Pro crown in front of fading rays. */
+export function ProCrest(): ReactElement {
+  const gradientId = useId();
+  return (
+    <View style={styles.crest}>
+      <Svg width={WIDTH} height={WIDTH} viewBox="-1 -1 2 2" style={styles.rays}>
+        <Defs>
+          <RadialGradient id={gradientId}>
+            <Stop offset={0} stopColor={colors.gold} stopOpacity={0.55} />
+            <Stop offset={0.8} stopColor={colors.gold} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Path d={RAYS_PATH} fill={`url(#${gradientId})`} />
+      </Svg>
+      <Emblem icon={Crown} variant="gold" size={76} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  crest: {
+    width: WIDTH,
+    height: HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  rays: {
+    position: 'absolute',
+    top: (HEIGHT - WIDTH) / 2,
+    pointerEvents: 'none',
+  },
+});
