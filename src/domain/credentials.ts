@@ -1,6 +1,9 @@
 /** The account forms' rules. Each error message is a key of `account.fieldErrors`. */
 import Joi from 'joi';
 
+// Hermes has TextEncoder, but React Native's types omit it.
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
 const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt's limit. */
 const MAX_PASSWORD_BYTES = 72;
