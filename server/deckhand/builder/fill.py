@@ -5,15 +5,12 @@ from collections.abc import Sequence
 import numpy as np
 
 from deckhand.builder.card_pool import CardPool
-from deckhand.builder.deck_balance import DeckBalance
+from deckhand.builder.deck_balance import MAX_LEVEL_DEFICIT, DeckBalance
 from deckhand.builder.ranking import shrink_outcomes, sort_by_score
 from deckhand.builder.schemas import FilledDeck
 from deckhand.cards.deck import DECK_SIZE, Deck
 from deckhand.cards.slots import MAX_CHAMPIONS, count_champions
 from deckhand.errors import ApiError
-
-# A recorded deck is not offered if it adds a card further than this below the usual level.
-MAX_LEVEL_DEFICIT = 2
 
 
 class TooManyChampionsError(ApiError):

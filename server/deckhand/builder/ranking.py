@@ -15,6 +15,8 @@ from deckhand.win_model.model import FloatArray
 WIN_RATE_WEIGHT = 10
 # The pair estimate counts as this many battles of matching decks.
 SHARE_PRIOR_BATTLES = 5
+# Subtracted from each card's battles, so that one player's experiment is weak evidence.
+BATTLE_DISCOUNT = 0.9
 # A card's overall usage counts as this many battles with each chosen card.
 PAIR_PRIOR_BATTLES = 10
 # The cards of a deck are correlated, so k of them count as k ** (1 - exponent) independent ones.
@@ -40,7 +42,8 @@ def score_cards(index: CompletionIndex, chosen_indexes: Sequence[int]) -> CardSc
     matching_battles = (deck_outcomes[chosen[0]] if chosen else index.total_outcomes).sum()
 
     prior_battles = SHARE_PRIOR_BATTLES * _estimate_pair_shares(index, chosen)
-    shares = (deck_outcomes.sum(axis=1) + prior_battles) / (matching_battles + SHARE_PRIOR_BATTLES)
+    card_battles = np.maximum(deck_outcomes.sum(axis=1) - BATTLE_DISCOUNT, 0)
+    shares = (card_battles + prior_battles) / (matching_battles + SHARE_PRIOR_BATTLES)
 
     prior = shrink_outcomes(index.total_outcomes, 0.5)
     if len(chosen) > 1:

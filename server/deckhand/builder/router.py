@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
+from deckhand.battles.modes import MetaMode
 from deckhand.billing.dependencies import ProAccount
 from deckhand.builder.card_pool import CardPool
 from deckhand.builder.collection import PlayerCollection
@@ -56,6 +57,8 @@ def get_collection_filled_deck(
 def _build_pool(
     snapshot: MetaSnapshot, query: PartialDeckQuery, collection: PlayerCollection | None = None
 ) -> CardPool:
+    # The response names its mode, so the app can say that the figures are from ladder.
+    mode = query.mode if snapshot.modes[query.mode].battle_count else MetaMode.LADDER
     return CardPool(
-        snapshot, query.mode, collection=collection, excluded_card_ids=query.excluded_card_ids
+        snapshot, mode, collection=collection, excluded_card_ids=query.excluded_card_ids
     )
