@@ -63,6 +63,7 @@ ARCHETYPES = [
     Archetype("Wall Breakers Cycle", "cycle", "Wall Breakers"),
     Archetype("Miner Control", "control", "Miner"),
     Archetype("P.E.K.K.A Control", "control", "P.E.K.K.A"),
+    Archetype("E-Barbs Bridge Spam", "bridgeSpam", "Elite Barbarians"),
     Archetype("Other Decks", "control", None),
 ]
 

@@ -1,99 +1,17 @@
-"""Names decks the way players do. The tables are model-labelled."""
+"""Names decks the way players do."""
 
 from collections import Counter, defaultdict
-from collections.abc import Iterator, Sequence
-from itertools import combinations, count
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import combinations, count, product
 
 from deckhand.cards.catalog import CardCatalog
 from deckhand.cards.deck_rules import calculate_average_elixir, get_elixir_cost
 from deckhand.cards.schemas import CardRole
 from deckhand.meta.archetypes import Archetype, classify_deck
+from deckhand.meta.deck_name_tables import ESTABLISHED_NAMES, SHORT_NAMES
 
-MAX_DISTINGUISHING_CARDS = 3
+MAX_DISTINGUISHING_CARDS = 2
 MAX_FAST_SIEGE_ELIXIR = 3.1
-
-SHORT_NAMES = {
-    "Barbarian Barrel": "Barb Barrel",
-    "Battle Healer": "Healer",
-    "Earthquake": "EQ",
-    "Electro Dragon": "E-Dragon",
-    "Electro Giant": "E-Giant",
-    "Electro Spirit": "E-Spirit",
-    "Electro Wizard": "E-Wiz",
-    "Elite Barbarians": "E-Barbs",
-    "Elixir Collector": "Pump",
-    "Elixir Golem": "E-Golem",
-    "Giant Snowball": "Snowball",
-    "Goblin Drill": "Drill",
-    "Hog Rider": "Hog",
-    "Lava Hound": "Lava",
-    "Mini P.E.K.K.A": "Mini PEKKA",
-    "P.E.K.K.A": "PEKKA",
-    "Royal Recruits": "Recruits",
-    "Skeleton Army": "Skarmy",
-    "The Log": "Log",
-    "Three Musketeers": "3M",
-}
-
-# By the archetype's win condition: names and the other cards they require. The first match applies.
-ESTABLISHED_NAMES: dict[str | None, list[tuple[str, set[str]]]] = {
-    "Lava Hound": [("LavaLoon", {"Balloon"}), ("Lava Clone", {"Clone"})],
-    "Golem": [
-        ("Golem Night Witch", {"Night Witch"}),
-        ("Golem Pump", {"Elixir Collector"}),
-        ("Golem Lightning", {"Lightning"}),
-    ],
-    "Elixir Golem": [("E-Golem Healer", {"Battle Healer"})],
-    "Electro Giant": [("E-Giant Lightning", {"Lightning"})],
-    "Three Musketeers": [("3M Pump", {"Elixir Collector"})],
-    "X-Bow": [("IceBow", {"Ice Wizard", "Tornado"})],
-    "Mortar": [
-        ("Miner Mortar", {"Miner"}),
-        ("Hog Mortar", {"Hog Rider"}),
-        ("Mortar Bait", {"Skeleton Barrel"}),
-        ("Mortar Bait", {"Goblin Gang"}),
-    ],
-    "Royal Giant": [("Royal Giant Fisherman", {"Fisherman"})],
-    "Giant": [("Giant Double Prince", {"Prince", "Dark Prince"})],
-    "Graveyard": [
-        ("Splashyard", {"Baby Dragon", "Tornado"}),
-        ("Graveyard Freeze", {"Freeze"}),
-        ("Graveyard Poison", {"Poison"}),
-    ],
-    "Royal Hogs": [("Recruits Hogs", {"Royal Recruits"}), ("Royal Hogs EQ", {"Earthquake"})],
-    "Balloon": [
-        ("LumberLoon Freeze", {"Lumberjack", "Freeze"}),
-        ("LumberLoon", {"Lumberjack"}),
-        ("Balloon Freeze", {"Freeze"}),
-        ("Miner Balloon", {"Miner"}),
-    ],
-    "Hog Rider": [
-        ("Hog EQ", {"Earthquake"}),
-        ("Mega Knight Hog", {"Mega Knight"}),
-        ("Hog ExeNado", {"Executioner", "Tornado"}),
-        ("Hog Freeze", {"Freeze"}),
-    ],
-    "Goblin Drill": [("Drill Poison", {"Poison"}), ("Drill Rocket", {"Rocket"})],
-    "P.E.K.K.A": [
-        ("PEKKA Ram Rider", {"Ram Rider"}),
-        ("PEKKA Bridge Spam", {"Battle Ram"}),
-        ("PEKKA Bridge Spam", {"Bandit"}),
-    ],
-    "Battle Ram": [
-        ("Giant Skeleton Ram", {"Giant Skeleton"}),
-        ("Mega Knight Bridge Spam", {"Mega Knight"}),
-        ("Bridge Spam", {"Bandit"}),
-    ],
-    "Goblin Barrel": [
-        ("Mega Knight Bait", {"Mega Knight"}),
-        ("Giant Skeleton Clone", {"Giant Skeleton", "Clone"}),
-        ("Wall Breakers Bait", {"Wall Breakers"}),
-        ("Log Bait", {"Princess"}),
-        ("Log Bait", {"Dart Goblin"}),
-    ],
-    "Miner": [("Miner Poison", {"Poison"}), ("Miner Rocket", {"Rocket"})],
-    "Wall Breakers": [("Miner Wall Breakers", {"Miner"})],
-}
 
 
 def name_deck(card_ids: Sequence[int], catalog: CardCatalog) -> str:
@@ -107,26 +25,36 @@ def name_deck(card_ids: Sequence[int], catalog: CardCatalog) -> str:
 
 def name_decks(decks: Sequence[Sequence[int]], catalog: CardCatalog) -> list[str]:
     """Return distinct names. Of the decks that share a name, the first keeps it unchanged."""
-    base_names = [name_deck(deck, catalog) for deck in decks]
-    first_deck_by_name: dict[str, Sequence[int]] = {}
-    card_counts_by_name: defaultdict[str, Counter[int]] = defaultdict(Counter)
-    for deck, base_name in zip(decks, base_names, strict=True):
-        first_deck_by_name.setdefault(base_name, deck)
-        card_counts_by_name[base_name].update(deck)
+    decks_by_name: defaultdict[str, list[frozenset[int]]] = defaultdict(list)
+    for deck in decks:
+        decks_by_name[name_deck(deck, catalog)].append(frozenset(deck))
+    name_by_deck: dict[frozenset[int], str] = {}
+    for name, namesakes in decks_by_name.items():
+        name_by_deck |= _distinguish_decks(name, namesakes, catalog)
+    return [name_by_deck[frozenset(deck)] for deck in decks]
 
-    names: dict[str, None] = {}
-    for deck, base_name in zip(decks, base_names, strict=True):
-        different_ids = _sort_by_prominence(set(deck) - set(first_deck_by_name[base_name]), catalog)
-        # The card that the fewest namesakes hold distinguishes the deck best.
-        different_ids.sort(key=card_counts_by_name[base_name].__getitem__)
-        labels = [_get_short_name(card_id, catalog) for card_id in different_ids]
-        names[next(name for name in _list_variants(base_name, labels) if name not in names)] = None
-    return list(names)
+
+def _distinguish_decks(
+    name: str, decks: list[frozenset[int]], catalog: CardCatalog
+) -> dict[frozenset[int], str]:
+    card_counts = Counter(card_id for deck in decks for card_id in deck)
+
+    def list_labels(card_ids: frozenset[int]) -> list[str]:
+        # The card that the fewest of the decks hold distinguishes a deck best.
+        sorted_ids = sorted(_sort_by_prominence(card_ids, catalog), key=card_counts.__getitem__)
+        return [_get_short_name(card_id, catalog) for card_id in sorted_ids]
+
+    deck_by_variant: dict[str, frozenset[int]] = {}
+    # Decks that differ from the first by few cards have few possible names, so they choose first.
+    for deck in sorted(decks, key=lambda deck: len(deck - decks[0])):
+        variants = _list_variants(name, list_labels(deck - decks[0]), list_labels(decks[0] - deck))
+        deck_by_variant[next(item for item in variants if item not in deck_by_variant)] = deck
+    return {deck: variant for variant, deck in deck_by_variant.items()}
 
 
 def _describe_deck(card_ids: Sequence[int], archetype: Archetype, catalog: CardCatalog) -> str:
     """Return the lead card with the average elixir, the family or the main supporting card."""
-    prominent_ids = _sort_by_prominence(set(card_ids), catalog)
+    prominent_ids = _sort_by_prominence(card_ids, catalog)
     lead_id = archetype.card_id or prominent_ids[0]
     prominent_ids.remove(lead_id)
     lead = _get_short_name(lead_id, catalog)
@@ -139,7 +67,7 @@ def _describe_deck(card_ids: Sequence[int], archetype: Archetype, catalog: CardC
     return f"{lead} {_get_short_name(prominent_ids[0], catalog)}"
 
 
-def _sort_by_prominence(card_ids: set[int], catalog: CardCatalog) -> list[int]:
+def _sort_by_prominence(card_ids: Iterable[int], catalog: CardCatalog) -> list[int]:
     """Order cards as players mention them: win conditions, then troops, each by cost."""
 
     def get_prominence(card_id: int) -> tuple[bool, bool, bool, float, int]:
@@ -161,10 +89,12 @@ def _get_short_name(card_id: int, catalog: CardCatalog) -> str:
     return SHORT_NAMES.get(name, name)
 
 
-def _list_variants(base_name: str, labels: list[str]) -> Iterator[str]:
-    yield base_name
-    for size in range(1, MAX_DISTINGUISHING_CARDS + 1):
-        for combination in combinations(labels, size):
-            yield " + ".join([base_name, *combination])
+def _list_variants(name: str, added_cards: list[str], removed_cards: list[str]) -> Iterator[str]:
+    """Yield names from the shortest to a numbered one, without end."""
+    for size in range(MAX_DISTINGUISHING_CARDS + 1):
+        for combination in combinations(added_cards, size):
+            yield " + ".join([name, *combination])
+    for added, removed in product(added_cards, removed_cards):
+        yield f"{name} + {added} for {removed}"
     for number in count(2):
-        yield f"{' + '.join([base_name, *labels[:1]])} ({number})"
+        yield f"{name} ({number})"

@@ -2,7 +2,6 @@
 
 import numpy as np
 from numpy.typing import NDArray
-from sklearn.linear_model import LogisticRegression
 
 from deckhand.win_model import features
 from deckhand.win_model.features import TrainingBattles
@@ -35,6 +34,9 @@ def _fit_weights(battles: TrainingBattles, card_count: int) -> FloatArray:
     has_both_results = 0 < battles.is_win.sum() < len(battles.is_win)
     if not has_both_results:
         return np.zeros(features.count_features(card_count))
+    # Imported here because it takes over a second, which every CLI command and worker would pay.
+    from sklearn.linear_model import LogisticRegression
+
     regression = LogisticRegression(fit_intercept=False, max_iter=MAX_ITERATIONS, tol=TOLERANCE)
     regression.fit(features.build_feature_matrix(battles, card_count), battles.is_win)
     return np.asarray(regression.coef_[0], dtype=np.float64)
