@@ -50,6 +50,23 @@ export const gradients = {
   elixir: ['#F29BFF', '#C026D9'],
 } as const satisfies Record<string, Gradient>;
 
+/** Worst to best. Orange against blue stays distinct with every common colour vision deficiency. */
+export const winRateScaleColors = [
+  '#F2680C',
+  '#FF9D4D',
+  '#FFCFA3',
+  '#E9EDF2',
+  '#ADDCFF',
+  '#62BBFF',
+  '#2F93FF',
+] as const;
+
+export const arenaColors = {
+  grass: '#3F9B3A',
+  grassTile: '#48A842',
+  lane: '#C9A55C',
+} as const;
+
 interface ButtonPalette {
   face: Gradient;
   edge: string;

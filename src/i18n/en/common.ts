@@ -37,7 +37,7 @@ export const common = {
   justNow: 'just now',
   minutesAgo: '{{count}} min ago',
   hoursAgo: '{{count}} h ago',
-  daysAgo_one: 'yesterday',
+  daysAgo_one: '1 day ago',
   daysAgo_other: '{{count}} days ago',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
