@@ -56,12 +56,12 @@ export function sortDecks(
   );
 }
 
-export type CardRule = 'includedCardIds' | 'excludedCardIds';
+export const CARD_RULES = ['includedCardIds', 'excludedCardIds'] as const;
 
 /** Adds or removes `cardId` under `rule`. A card is never both included and excluded. */
 export function toggleCardRule(
   filter: DeckFilter,
-  rule: CardRule,
+  rule: (typeof CARD_RULES)[number],
   cardId: number,
 ): DeckFilter {
   return {
@@ -83,4 +83,17 @@ function toggleValue<Value>(values: Value[], value: Value): Value[] {
   return values.includes(value)
     ? values.filter(each => each !== value)
     : [...values, value];
+}
+
+/** The number of decks of each archetype, by family, in the order of first appearance. */
+export function groupArchetypes(
+  decks: MetaDeck[],
+): Map<MetaDeck['family'], Map<string, number>> {
+  const countsByFamily = new Map<MetaDeck['family'], Map<string, number>>();
+  for (const {family, archetype} of decks) {
+    const counts = countsByFamily.get(family) ?? new Map<string, number>();
+    counts.set(archetype, (counts.get(archetype) ?? 0) + 1);
+    countsByFamily.set(family, counts);
+  }
+  return countsByFamily;
 }

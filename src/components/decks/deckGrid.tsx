@@ -6,6 +6,8 @@ import {CardTile, type CardTileState} from '../cards/cardTile';
 
 /** The padding and borders of a screen and a panel, on both sides. */
 export const PANEL_MARGIN = 52;
+export const GRID_GAP = 5;
+const STRIP_GAP = 3;
 
 export interface DeckGridProps<Card> {
   /** In slot order. A card's `level`, if it has one, is shown under it. */
@@ -26,7 +28,7 @@ export function DeckGrid<Card extends DeckCard & {level?: number}>({
   estimatedMargin = PANEL_MARGIN,
 }: DeckGridProps<Card>): ReactElement {
   const [width, handleLayout] = useMeasuredWidth(estimatedMargin);
-  const gap = columnCount === DECK_SIZE ? 3 : 5;
+  const gap = columnCount === DECK_SIZE ? STRIP_GAP : GRID_GAP;
   const tileWidth = Math.round((width + gap) / columnCount - gap);
 
   function renderSlot(slotIndex: number): ReactElement {

@@ -1,9 +1,11 @@
+import type {TrophyBand} from '~/api/schema';
 import type {Deck, MetaMode} from '~/domain/deck';
 import type {ScreenMap} from '../screenMap';
 
 export type DecksParamList = {
   LinkTag: undefined;
-  DeckDetail: {deck: Deck; mode?: MetaMode};
+  /** `trophyBand` is the band of the list from which the deck was opened. */
+  DeckDetail: {deck: Deck; mode?: MetaMode; trophyBand?: TrophyBand | null};
 };
 
 export const decksScreens: ScreenMap<DecksParamList> = {};
