@@ -31,7 +31,7 @@ class AppStoreClient:
         self._bundle_id = bundle_id
         self._issuer_id = issuer_id
         self._key_id = key_id
-        self._private_key = private_key
+        self._signing_key = jwt.Key.load(private_key, "ES256")
         self._allow_sandbox = allow_sandbox
 
     async def fetch_purchase(self, original_transaction_id: str) -> VerifiedPurchase:
@@ -58,7 +58,7 @@ class AppStoreClient:
             "aud": "appstoreconnect-v1",
             "bid": self._bundle_id,
         }
-        return jwt.encode(claims, self._private_key, "ES256", headers={"kid": self._key_id})
+        return jwt.encode(claims, self._signing_key, "ES256", headers={"kid": self._key_id})
 
 
 def _parse_statuses(body: dict[str, Any], original_transaction_id: str) -> VerifiedPurchase:

@@ -34,7 +34,8 @@ class PlayStoreClient:
     ) -> None:
         self._http_client = http_client
         self._purchases_url = f"{APPLICATIONS_URL}/{package_name}/purchases"
-        self._key = key
+        self._client_email = key.client_email
+        self._signing_key = jwt.Key.load(key.private_key.get_secret_value(), "RS256")
         self._access_token = ""
         self._renew_token_at = datetime.min.replace(tzinfo=UTC)
 
@@ -65,7 +66,7 @@ class PlayStoreClient:
     async def _renew_access_token(self) -> None:
         now = datetime.now(UTC)
         claims = {
-            "iss": self._key.client_email,
+            "iss": self._client_email,
             "scope": OAUTH_SCOPE,
             "aud": OAUTH_TOKEN_URL,
             "iat": now,
@@ -73,7 +74,7 @@ class PlayStoreClient:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self._key.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, self._signing_key, "RS256"),
         }
         body = (await self._http_client.post(OAUTH_TOKEN_URL, data=form)).raise_for_status().json()
         self._access_token = body["access_token"]

@@ -37,3 +37,12 @@ async def create_installation_headers(session):
     token = await create_installation(session)
     await session.commit()
     return build_headers(token)
+
+
+async def post_login(client, email, password=PASSWORD, *, headers=None):
+    body = {"email": email, "password": password}
+    return await client.post("/auth/login", json=body, headers=headers)
+
+
+def get_refusal(response):
+    return response.status_code, response.json()["code"]
