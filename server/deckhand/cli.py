@@ -3,6 +3,7 @@
 import typer
 
 from deckhand.battles.commands import commands as battle_commands
+from deckhand.evaluation import commands as evaluation_commands
 from deckhand.logs import configure_logging
 from deckhand.meta.commands import commands as meta_commands
 
@@ -14,3 +15,4 @@ app = typer.Typer(
 )
 app.add_typer(battle_commands)
 app.add_typer(meta_commands)
+app.add_typer(evaluation_commands)

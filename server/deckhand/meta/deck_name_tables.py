@@ -25,7 +25,12 @@ SHORT_NAMES = {
 
 # By the archetype's win condition: names and the other cards they require. The first match applies.
 ESTABLISHED_NAMES: dict[str | None, list[tuple[str, set[str]]]] = {
-    "Lava Hound": [("LavaLoon", {"Balloon"}), ("Lava Clone", {"Clone"}), ("Lava Miner", {"Miner"}), ("Lava Flying Machine", {"Flying Machine"})],
+    "Lava Hound": [
+        ("LavaLoon", {"Balloon"}),
+        ("Lava Clone", {"Clone"}),
+        ("Lava Miner", {"Miner"}),
+        ("Lava Flying Machine", {"Flying Machine"}),
+    ],
     "Golem": [
         ("Golem Night Witch", {"Night Witch"}),
         ("Golem Pump", {"Elixir Collector"}),
@@ -83,5 +88,3 @@ ESTABLISHED_NAMES: dict[str | None, list[tuple[str, set[str]]]] = {
     "Miner": [("Miner Poison", {"Poison"}), ("Miner Rocket", {"Rocket"})],
     "Wall Breakers": [("Miner Wall Breakers", {"Miner"})],
 }
-
-

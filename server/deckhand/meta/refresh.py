@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Callable
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from uuid import uuid4
 
 import numpy as np
@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from deckhand.battles.corpus import load_newest_battle_time
+from deckhand.battles.models import MetaBattle
 from deckhand.battles.modes import META_MODES
 from deckhand.battles.source import BattleSource, load_battle_source
 from deckhand.cards.catalog import CardCatalog
@@ -52,12 +53,9 @@ async def refresh_meta(
     """Replace the snapshot in the session's transaction, whose end also releases the lock."""
     if not await session.scalar(select(func.pg_try_advisory_xact_lock(REFRESH_LOCK_ID))):
         raise RefreshError("another refresh is running on this database.")
-    newest_time = await load_newest_battle_time(session)
-    if newest_time is None:
-        raise RefreshError("no battles are stored; run `deckhand import-battles` or the crawler.")
-
+    last_day = await _resolve_period_end(session, period_end, settings.meta_period_days)
     catalog = await query_catalog(session)
-    collector = BattleRowCollector(catalog, period_end or newest_time.date())
+    collector = BattleRowCollector(catalog, last_day)
     await read_battle_rows(
         session,
         collector,
@@ -68,14 +66,31 @@ async def refresh_meta(
     snapshot = await asyncio.to_thread(
         build_snapshot, collector, catalog, settings, is_sample_data, report_progress
     )
-    if not any(statistics.battle_count for statistics in snapshot.modes.values()):
-        raise RefreshError(
-            f"no battles are stored from {snapshot.period_start} to {snapshot.period_end}; "
-            f"the newest is from {newest_time.date()}."
-        )
     report_progress("Publishing", 0.95)
     await replace_snapshot(session, snapshot)
     return snapshot
+
+
+async def _resolve_period_end(
+    session: AsyncSession, period_end: date | None, period_days: int
+) -> date:
+    """Raise `RefreshError` if the period has no battles, so that no empty snapshot is published."""
+    newest_time = await load_newest_battle_time(session)
+    if newest_time is None:
+        raise RefreshError("no battles are stored; run `deckhand import-battles` or the crawler.")
+    if period_end is None:
+        return newest_time.date()
+    newest_in_period = await session.scalar(
+        select(func.max(MetaBattle.battle_time)).where(
+            MetaBattle.battle_time <= datetime.combine(period_end, time.max, UTC)
+        )
+    )
+    if newest_in_period is None or (period_end - newest_in_period.date()).days >= period_days:
+        raise RefreshError(
+            f"no battles are stored in the {period_days} days up to {period_end}; "
+            f"the newest is from {newest_time.date()}."
+        )
+    return period_end
 
 
 def build_snapshot(

@@ -77,7 +77,7 @@ def calculate_margin(wins: int, losses: int) -> float:
     return Z_SCORE_95 * spread / (decided + Z_SCORE_95**2)
 
 
-def shrink_win_rate(wins: Counts, losses: Counts, prior: float) -> Counts:
+def shrink_win_rate(wins: Counts, losses: Counts, prior: Counts | float) -> Counts:
     """Return the win rate after adding `PRIOR_BATTLES` battles won at the rate `prior`."""
     return (wins + PRIOR_BATTLES * prior) / (wins + losses + PRIOR_BATTLES)
 
