@@ -43,6 +43,11 @@ export function deleteExpiredCacheEntries(): Promise<void> {
   return storagePersister.persisterGc();
 }
 
+export async function clearResponseCache(): Promise<void> {
+  queryClient.clear();
+  await storagePersister.removeQueries();
+}
+
 async function readCacheEntries(): Promise<[string, string][]> {
   const keys = await AsyncStorage.getAllKeys();
   const valueByKey = await AsyncStorage.getMany(
