@@ -1,0 +1,108 @@
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from deckhand.game_api.battles import GameBattle
+from deckhand.players.battle_rules import is_rated
+from deckhand.players.models import PlayerBattle, RecordedPlayer
+
+MAX_HISTORY_LENGTH = 1000
+
+
+async def load_battles(
+    session: AsyncSession,
+    tag: str,
+    *,
+    limit: int,
+    since: datetime | None = None,
+    is_rated_only: bool = False,
+) -> list[GameBattle]:
+    """Return the newest `limit` stored battles, newest first."""
+    query = select(PlayerBattle.battle).where(PlayerBattle.player_tag == tag)
+    if since is not None:
+        query = query.where(PlayerBattle.battle_time >= since)
+    if is_rated_only:
+        query = query.where(PlayerBattle.is_rated)
+    rows = await session.scalars(query.order_by(PlayerBattle.battle_time.desc()).limit(limit))
+    return [GameBattle.model_validate_json(row) for row in rows]
+
+
+async def upsert_player(
+    session: AsyncSession,
+    tag: str,
+    *,
+    fetched_at: datetime,
+    expires_at: datetime,
+    poll_until: datetime | None,
+    next_poll_at: datetime,
+) -> None:
+    """Times only move forward, so a lookup never shortens a linked player's recording."""
+    times = {
+        "fetched_at": fetched_at,
+        "expires_at": expires_at,
+        "poll_until": poll_until,
+        "next_poll_at": next_poll_at,
+    }
+    statement = insert(RecordedPlayer).values(tag=tag, **times)
+    later_times = {
+        name: func.greatest(getattr(RecordedPlayer, name), statement.excluded[name])
+        for name in times
+    }
+    await session.execute(statement.on_conflict_do_update(index_elements=["tag"], set_=later_times))
+
+
+async def insert_new_battles(
+    session: AsyncSession, tag: str, battles: Sequence[GameBattle]
+) -> None:
+    """Add the battles not yet stored, then trim the history to `MAX_HISTORY_LENGTH`.
+
+    Call `upsert_player` first: its row lock serializes concurrent writers of one history.
+    """
+    player_times = select(PlayerBattle.battle_time).where(PlayerBattle.player_tag == tag)
+    battle_by_time = {battle.time: battle for battle in battles}
+    stored_times = set(
+        await session.scalars(player_times.where(PlayerBattle.battle_time.in_(battle_by_time)))
+    )
+    rows = [
+        {
+            "player_tag": tag,
+            "battle_time": time,
+            "is_rated": is_rated(battle),
+            "battle": battle.model_dump_json(exclude_defaults=True),
+        }
+        for time, battle in battle_by_time.items()
+        if time not in stored_times
+    ]
+    if not rows:
+        return
+    await session.execute(insert(PlayerBattle), rows)
+    excess_times = player_times.order_by(PlayerBattle.battle_time.desc()).offset(MAX_HISTORY_LENGTH)
+    await session.execute(
+        delete(PlayerBattle).where(
+            PlayerBattle.player_tag == tag, PlayerBattle.battle_time.in_(excess_times)
+        )
+    )
+
+
+async def claim_due_player(
+    session: AsyncSession, *, now: datetime, next_poll_at: datetime
+) -> str | None:
+    """Return the most overdue tag and postpone it, so that no other worker takes it."""
+    player = await session.scalar(
+        select(RecordedPlayer)
+        .where(RecordedPlayer.poll_until > now, RecordedPlayer.next_poll_at <= now)
+        .order_by(RecordedPlayer.next_poll_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if player is None:
+        return None
+    player.next_poll_at = next_poll_at
+    return player.tag
+
+
+async def delete_expired_players(session: AsyncSession, *, now: datetime) -> None:
+    await session.execute(delete(RecordedPlayer).where(RecordedPlayer.expires_at < now))
