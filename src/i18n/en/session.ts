@@ -1,1 +1,195 @@
-export const session = {} as const;
+export const session = {
+  title: 'Session',
+  noTag: 'See your score, streak and win chance between battles.',
+  emptyTitle: 'No battles yet',
+  emptyBody:
+    'Play a battle and it shows up here. Friendlies and boat defences don’t count.',
+  checkAgain: 'Check again',
+  staleTitle: 'The game isn’t answering',
+  staleBody: 'Battles after {{time}} will show up when it’s back.',
+  current: 'This session',
+  last: 'Last session',
+  coachMe: 'Coach me',
+  netTrophies: '{{change}} trophies',
+
+  stats: {
+    record: 'Wins – losses',
+    streak: 'Streak',
+    winStreak: '{{count}} W',
+    lossStreak: '{{count}} L',
+    threeCrowns: 'Three-crowns',
+    leak: 'Avg leak',
+    noLeak: 'No leak data',
+  },
+
+  score: {
+    label: 'Score',
+    title: 'Session score',
+    open: 'Score {{score}}. Show the breakdown',
+    base: 'Every session starts at',
+    results: 'Wins – losses: {{wins}} – {{losses}}',
+    resultsRule: '{{points}} up for a win, {{points}} down for a loss',
+    threeCrowns: 'Three-crown wins: {{count}}',
+    threeCrownsRule: '{{points}} extra for each',
+    leak: 'Leak: about {{seconds}} s a battle',
+    noLeak: 'Leak: not available',
+    leakRule: '1 off for each second at full elixir, up to {{points}}',
+    totalRule: 'Always from 0 to 100',
+    sessionRule: 'A session ends after {{minutes}} minutes without a battle.',
+  },
+
+  winChance: {
+    title: 'Next battle win chance',
+    margin: '± {{points}}',
+    infoTitle: 'Win chance',
+    tooFewBattles: 'Shows after {{count}} battles',
+    info: 'Three things go in:\n\n• Your last deck wins about {{deckWinRate}} for other players.\n• Your card level gap to recent opponents is {{levelGap}}.\n• You won {{wins}} of your last {{battleCount}}. That counts only a little, because so few battles say little.\n\nYour true chance is very likely within the ± range.',
+  },
+
+  tilt: {
+    warningTitle: 'Two losses in a row',
+    warningBody: 'A good moment for a short break.',
+    title: 'Tilt alert: {{lossCount}} losses in a row',
+    body: 'Take a break. The arena will still be there.',
+    leakBody: 'A lot of elixir leaked in both. Time for a break?',
+  },
+
+  alerts: {
+    title: 'Tilt alerts',
+    offerTitle: 'Want a nudge on a bad run?',
+    offerBody:
+      'One notification per losing streak, when Deckhand is open or you come back to it.',
+    accept: 'Notify me',
+    dismiss: 'Not now',
+    enabled: 'One notification per losing streak',
+    disabled: 'Only the banner on the Session tab',
+    inAppOnly: 'In the app only: notifications are off',
+    allow: 'Allow notifications',
+    openSettings: 'Allow in phone settings',
+  },
+
+  history: {
+    title: 'History',
+    summary_one: '1 session on this phone',
+    summary_other: '{{count, number}} sessions on this phone',
+    emptyTitle: 'No sessions yet',
+    emptyBody: 'Each run of battles is kept here, with its score.',
+    backToSession: 'Back to Session',
+    live: 'Live',
+    defaultName: '{{weekday}} {{dayPeriod}}',
+    dayPeriods: {
+      morning: 'morning',
+      afternoon: 'afternoon',
+      evening: 'evening',
+      night: 'night',
+    },
+    record: '{{wins}} W – {{losses}} L',
+    rename: 'Rename {{name}}',
+    renameTitle: 'Rename session',
+    delete: 'Delete {{name}}',
+    deleteTitle: 'Delete session?',
+    deleteBody_one:
+      '“{{name}}” and its battle leave your history and stats on this phone.',
+    deleteBody_other:
+      '“{{name}}” and its {{count}} battles leave your history and stats on this phone.',
+  },
+
+  battle: {
+    title: 'Battle',
+    results: {win: 'Victory', loss: 'Defeat', draw: 'Draw'},
+    modes: {
+      ladder: 'Ladder',
+      ranked: 'Ranked',
+      classic: 'Classic',
+      seasonalLadder: 'Seasonal',
+      war: 'Clan war',
+      warDuel: 'War duel',
+      eventDuel: 'Duel',
+      boatAttack: 'Boat attack',
+      boatDefense: 'Boat defence',
+      twoVsTwo: '2v2',
+      friendly: 'Friendly',
+      tournament: 'Tournament',
+      event: 'Event',
+    },
+    score: '{{myCrowns}} – {{oppCrowns}}',
+    versus: 'vs {{name}}',
+    team: '{{name}} + {{partnerName}}',
+    crowns: 'Crowns',
+    rounds: 'Rounds',
+    round: 'Round {{number}}',
+    roundResults: {
+      win: 'Round won {{score}}',
+      loss: 'Round lost {{score}}',
+      draw: 'Round drawn {{score}}',
+    },
+    missingTitle: 'This battle is gone',
+    missingBody: 'The game only keeps a player’s latest battles.',
+    goBack: 'Go back',
+    takeaways: 'Takeaways',
+    trainer: 'Elixir trainer',
+
+    chance: {
+      title: 'Win chance at the start',
+      even: 'Even battle',
+      levels: 'Card levels',
+      matchup: 'Matchup',
+      verdicts: {
+        win: {
+          low: 'Won against the odds',
+          even: 'Open battle, well won',
+          high: 'The favourite delivered',
+        },
+        loss: {
+          low: 'The odds were against this one',
+          even: 'This one was there to win',
+          high: 'This one should have been a win',
+        },
+        draw: {
+          low: 'Held against the odds',
+          even: 'As even as it looked',
+          high: 'The favourite was held',
+        },
+      },
+      basis: 'Based on {{battleCount}} battles',
+      info: 'How often this deck at these levels beats that one when both players are equally good. It starts at 50%. Card levels is what the gap in average level adds or takes away. Matchup is what the sixteen cards do against each other. The rest comes down to play.',
+      unavailable:
+        'Not available. It needs a normal 1v1 battle and meta statistics.',
+    },
+
+    deck: {
+      own: 'Your deck',
+      opponent: 'Opponent',
+      teammate: 'Teammate',
+      level: '{{level}} ({{diff}})',
+      meanLevel: 'Avg level {{level}}',
+      elixir: '{{elixir}} elixir',
+      towerTroop: '{{name}} {{level}}',
+      noCards: 'The game doesn’t report the cards of this mode.',
+      levelsInfo:
+        'Under each card is its level and, in brackets, how far that is above or below the average level of the deck it faced.',
+      copy: 'Copy deck',
+      copyLabel: 'Copy {{name}}’s deck',
+      profile: 'Profile',
+      profileLabel: 'Open {{name}}’s profile',
+    },
+
+    counters: {
+      title: 'Counters faced',
+      info: 'The opposing cards that lower this deck’s win rate the most, measured over all analysed battles.',
+      none: 'None of the opposing cards is a clear counter to this deck.',
+      lowData: 'Too few battles so far to tell which cards counter this deck.',
+    },
+
+    leak: {
+      title: 'Elixir leaked',
+      info: 'Elixir lost while the bar was full, as the game reports it. One elixir is about 2.1 seconds. The elixir score is the share of players who leaked at least as much, so higher is better.',
+      you: 'You',
+      seconds: 'about {{seconds}} s',
+      score: 'Elixir score out of 100',
+      scoreBasis: 'Against {{battleCount}} {{mode}} battles',
+      unavailable:
+        'Not available: this mode has no leak that compares with normal battles.',
+    },
+  },
+} as const;
