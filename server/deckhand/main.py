@@ -12,6 +12,7 @@ from deckhand.auth.router import router as auth_router
 from deckhand.billing.router import router as billing_router
 from deckhand.billing.store_verifier import StoreVerifier
 from deckhand.billing.verifier import PurchaseVerifier
+from deckhand.body_limit import MAX_BODY_BYTES, BodyLimitMiddleware
 from deckhand.builder.router import router as builder_router
 from deckhand.cards.router import router as cards_router
 from deckhand.clans.realtime import mount_war_socket
@@ -63,6 +64,7 @@ def create_app(
     app.state.resources = resources
     app.state.purchase_verifier = purchase_verifier or StoreVerifier(resources)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
