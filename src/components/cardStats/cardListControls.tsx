@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip, ChipRow} from '~/components/ui/chip';
+import {SearchField} from '~/components/ui/searchField';
+import {SortChips} from '~/components/ui/sortChips';
+import {CARD_CATEGORIES} from '~/domain/cardCategories';
+import type {CardListOptions} from '~/domain/cardList';
+
+const SORT_OPTIONS = [
+  {value: 'usage', startsAscending: false},
+  {value: 'winRate', startsAscending: false},
+  {value: 'elixir', startsAscending: true},
+  {value: 'name', startsAscending: true},
+] as const;
+
+interface CardListControlsProps {
+  options: CardListOptions;
+  onChange(options: CardListOptions): void;
+}
+
+export function CardListControls({
+  options,
+  onChange,
+}: CardListControlsProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <SearchField
+        value={options.searchText}
+        onChangeText={searchText => onChange({...options, searchText})}
+        placeholder={t('decks.picker.search')}
+      />
+      <ChipRow>
+        {CARD_CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            label={t(`decks.picker.categories.${category}`)}
+            isSelected={category === options.category}
+            onPress={() => onChange({...options, category})}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        <SortChips
+          options={SORT_OPTIONS.map(option => ({
+            ...option,
+            label: t(`cards.list.sort.${option.value}`),
+          }))}
+          order={options.order}
+          onChange={order => onChange({...options, order})}
+        />
+      </ChipRow>
+    </>
+  );
+}
