@@ -1,4 +1,7 @@
+import {deckDetail} from './deckDetail';
+
 export const decks = {
+  detail: deckDetail,
   card: {
     unknown: 'Unknown card',
     level: 'Level {{level}}',

@@ -1,5 +1,7 @@
 import type {TrophyBand} from '~/api/schema';
 import type {Deck, MetaMode} from '~/domain/deck';
+import {DeckDetailScreen} from '~/screens/deckDetail';
+import {LinkTagScreen} from '~/screens/linkTag';
 import type {ScreenMap} from '../screenMap';
 
 export type DecksParamList = {
@@ -8,4 +10,7 @@ export type DecksParamList = {
   DeckDetail: {deck: Deck; mode?: MetaMode; trophyBand?: TrophyBand | null};
 };
 
-export const decksScreens: ScreenMap<DecksParamList> = {};
+export const decksScreens: ScreenMap<DecksParamList> = {
+  LinkTag: LinkTagScreen,
+  DeckDetail: DeckDetailScreen,
+};

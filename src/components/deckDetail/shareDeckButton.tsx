@@ -1,0 +1,44 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCardCatalog} from '~/api/cards';
+import type {Deck} from '~/domain/deck';
+import {buildDeckLink} from '~/domain/deckLink';
+import {arrangeDeck} from '~/domain/deckSlots';
+import {useServices} from '~/services/servicesContext';
+import {IconButton} from '../ui/iconButton';
+import {showToast} from '../ui/toast';
+
+interface ShareDeckButtonProps {
+  deck: Deck;
+  name: string;
+  isDisabled: boolean;
+}
+
+export function ShareDeckButton({
+  deck,
+  name,
+  isDisabled,
+}: ShareDeckButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const {share} = useServices();
+  const {getCard} = useCardCatalog();
+
+  async function shareDeck(): Promise<void> {
+    const link = buildDeckLink(arrangeDeck(deck, getCard));
+    try {
+      await share.shareText(t('decks.detail.shareText', {name, link}));
+    } catch {
+      showToast({tone: 'error', title: t('decks.detail.shareFailed')});
+    }
+  }
+
+  return (
+    <IconButton
+      icon={Share2}
+      label={t('common.share')}
+      isDisabled={isDisabled}
+      onPress={shareDeck}
+    />
+  );
+}
