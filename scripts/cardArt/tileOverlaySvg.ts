@@ -16,8 +16,9 @@ export function buildFrameSvg(frameColors: string[]): string {
   return buildCardSvg(`
     <linearGradient id="frame" x2="0.4" y2="1">${buildGradientStops(frameColors)}</linearGradient>
     <linearGradient id="shade" x2="0" y2="1">
-      <stop offset="0.56" stop-color="${OUTLINE_COLOR}" stop-opacity="0"/>
-      <stop offset="0.84" stop-color="${OUTLINE_COLOR}" stop-opacity="0.88"/>
+      <stop offset="0.48" stop-color="${OUTLINE_COLOR}" stop-opacity="0"/>
+      <stop offset="0.7" stop-color="${OUTLINE_COLOR}" stop-opacity="0.62"/>
+      <stop offset="0.86" stop-color="${OUTLINE_COLOR}" stop-opacity="0.9"/>
     </linearGradient>
     <rect x="5" y="5" width="140" height="170" rx="17" fill="url(#shade)"/>
     <rect x="4.5" y="4.5" width="141" height="171" rx="17" fill="none" stroke="${OUTLINE_COLOR}" stroke-width="9"/>

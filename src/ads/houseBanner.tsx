@@ -3,9 +3,9 @@ import Crown from 'lucide-react-native/icons/crown';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Emblem} from '~/components/account/emblem';
 import {AppText} from '~/components/ui/appText';
 import {Badge} from '~/components/ui/badge';
-import {Bevel} from '~/components/ui/bevel';
 import {Panel} from '~/components/ui/panel';
 import {Row} from '~/components/ui/row';
 import {useAppNavigation} from '~/navigation/navigationHooks';
@@ -29,9 +29,7 @@ export function HouseBanner({slotIndex}: HouseBannerProps): ReactElement {
       onPress={() => navigation.navigate('Paywall')}
       style={styles.panel}>
       <Row gap="md">
-        <Bevel variant="gold" style={styles.emblem}>
-          <Crown size={26} color={colors.textOnGold} strokeWidth={2.4} />
-        </Bevel>
+        <Emblem icon={Crown} variant="gold" size={50} />
         <View style={styles.texts}>
           <Row>
             <AppText variant="figureSmall" color="gold">
@@ -52,6 +50,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
     boxShadow: `inset 0 0 0 2px ${colors.gold}`,
   },
-  emblem: {width: 50, height: 54},
   texts: {flex: 1, gap: 2},
 });

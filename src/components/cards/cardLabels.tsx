@@ -8,7 +8,9 @@ import {colors, fonts, getDisplayTextStyle, radii} from '~/theme';
 
 const MAX_NAME_SIZE = 13;
 const NAME_SIZE_RATIO = 0.18;
-const MEAN_LETTER_WIDTH_EM = 0.56;
+const MIN_ONE_LINE_SIZE = 9.5;
+const NAME_WIDTH_RATIO = 0.88;
+const MEAN_LETTER_WIDTH_EM = 0.54;
 const MAX_DROP_WIDTH = 22;
 
 interface CardNameProps {
@@ -17,12 +19,7 @@ interface CardNameProps {
 }
 
 export function CardName({name, tileWidth}: CardNameProps): ReactElement {
-  const longestWordLength = Math.max(...name.split(' ').map(w => w.length));
-  const fontSize = Math.min(
-    MAX_NAME_SIZE,
-    tileWidth * NAME_SIZE_RATIO,
-    (tileWidth - 4) / (longestWordLength * MEAN_LETTER_WIDTH_EM),
-  );
+  const fontSize = getNameSize(name, tileWidth);
   return (
     <Text
       numberOfLines={2}
@@ -31,6 +28,20 @@ export function CardName({name, tileWidth}: CardNameProps): ReactElement {
       {name}
     </Text>
   );
+}
+
+/** Shrinks a name to one line if it stays legible, and otherwise until its longest word fits. */
+function getNameSize(name: string, tileWidth: number): number {
+  const fitLetters = (letterCount: number): number =>
+    Math.min(
+      MAX_NAME_SIZE,
+      tileWidth * NAME_SIZE_RATIO,
+      (tileWidth * NAME_WIDTH_RATIO) / (letterCount * MEAN_LETTER_WIDTH_EM),
+    );
+  const oneLineSize = fitLetters(name.length);
+  return oneLineSize >= MIN_ONE_LINE_SIZE
+    ? oneLineSize
+    : fitLetters(Math.max(...name.split(' ').map(word => word.length)));
 }
 
 interface ElixirDropProps {
@@ -72,8 +83,8 @@ export function FormBadge({form}: FormBadgeProps): ReactElement {
 const styles = StyleSheet.create({
   name: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    left: '2%',
+    right: '2%',
     bottom: '7%',
     color: colors.text,
     fontFamily: fonts.extraBold,

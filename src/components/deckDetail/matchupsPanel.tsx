@@ -18,18 +18,16 @@ export function MatchupsPanel({
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const keyMatchups = selectKeyMatchups(matchups);
+  const average = formatPercent(averageWinRate);
   const isCollapsible = keyMatchups.length < matchups.length;
+  const shownMatchups = [...(isExpanded ? matchups : keyMatchups)].sort(
+    (first, second) => second.winRate - first.winRate,
+  );
   return (
     <Panel
       title={t('decks.detail.matchups.title')}
-      caption={
-        isCollapsible && !isExpanded
-          ? t('decks.detail.matchups.bestAndWorst')
-          : undefined
-      }
-      info={t('decks.detail.matchups.info', {
-        average: formatPercent(averageWinRate),
-      })}>
+      caption={t('decks.detail.matchups.average', {average})}
+      info={t('decks.detail.matchups.info', {average})}>
       {matchups.length === 0 && (
         <AppText color="textSecondary">
           {t('decks.detail.matchups.empty')}
@@ -40,7 +38,7 @@ export function MatchupsPanel({
           {t('decks.detail.matchups.archetypeBasis', {archetype})}
         </AppText>
       )}
-      {(isExpanded ? matchups : keyMatchups).map(matchup => (
+      {shownMatchups.map(matchup => (
         <MatchupRow
           key={matchup.archetype}
           cardId={matchup.cardId}

@@ -43,7 +43,7 @@ export function SubstituteRow({
         pressedScale={WIDE_PRESSED_SCALE}
         style={styles.content}>
         <Row aria-hidden style={styles.swap}>
-          <CardTile cardId={removedCardId} width={SMALL_TILE_WIDTH} isDimmed />
+          <CardTile cardId={removedCardId} width={SMALL_TILE_WIDTH} />
           <ArrowRight size={14} color={colors.text} strokeWidth={2.8} />
           <CardTile cardId={addedCardId} width={SMALL_TILE_WIDTH} />
         </Row>

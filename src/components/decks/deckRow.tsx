@@ -56,7 +56,7 @@ export const DeckRow = memo(function DeckRow({
             />
           )}
           <Row isWrapping style={styles.fill}>
-            <AppText variant="heading" style={styles.name}>
+            <AppText testID="deckName" variant="heading" style={styles.name}>
               {deck.name}
             </AppText>
             {isCurrentDeck ? (

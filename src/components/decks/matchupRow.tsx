@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -2,
   },
-  label: {width: 126},
+  label: {width: '43%'},
   bar: {flex: 1},
   dimmed: {opacity: 0.5},
   figure: {minWidth: 46, textAlign: 'right'},

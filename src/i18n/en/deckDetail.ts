@@ -42,8 +42,8 @@ export const deckDetail = {
   },
   matchups: {
     title: 'Matchups',
-    bestAndWorst: 'Best and worst',
-    info: 'This deck’s win rate against each kind of deck. The line in the middle of a bar is the average of all decks, {{average}}. A matchup marked “low data” has too few battles to rely on.',
+    average: 'Average deck {{average}}',
+    info: 'This deck’s win rate against each kind of deck. The three best and worst are shown until you open the full list. The line in the middle of a bar is the average of all decks, {{average}}. A matchup marked “low data” has too few battles to rely on.',
     archetypeBasis:
       'This exact deck has too few battles, so these cover all {{archetype}} decks.',
     empty: 'No battles yet for this kind of deck.',
