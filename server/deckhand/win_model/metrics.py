@@ -51,7 +51,7 @@ def evaluate_win_model(
 
 
 def score_predictions(probabilities: FloatArray, is_win: NDArray[np.bool_]) -> PredictionScores:
-    # Imported here for the reason given in `training.py`.
+    # Imported here because it takes over a second, which every CLI command would pay.
     from sklearn.metrics import log_loss, roc_auc_score
 
     return PredictionScores(

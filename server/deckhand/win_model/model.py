@@ -17,6 +17,7 @@ MAX_LEVEL_GAP = 3.0
 MAX_COUNTERS = 5
 MIN_COUNTER_BATTLES = 200
 MIN_COUNTER_EFFECT = 0.03
+MIN_COUNTER_STANDARD_ERRORS = 2
 # With fewer training battles the card-against-card terms are mostly noise.
 MIN_COUNTER_TRAINING_BATTLES = 30_000
 
@@ -127,7 +128,9 @@ class WinModel:
             return Counters(items=[], is_low_data=True)
 
         effects = expit(self.card_matchups[deck_indexes].sum(axis=0)) - 0.5
-        candidates = candidates[effects[candidates] <= -MIN_COUNTER_EFFECT]
+        standard_errors = 0.5 / np.sqrt(battles[candidates])
+        min_effects = np.maximum(MIN_COUNTER_EFFECT, MIN_COUNTER_STANDARD_ERRORS * standard_errors)
+        candidates = candidates[-effects[candidates] >= min_effects]
         items = [
             Counter(int(self.card_ids[index]), float(effects[index]), round(battles[index]))
             for index in candidates[np.argsort(effects[candidates])][:MAX_COUNTERS]

@@ -5,19 +5,16 @@ from numpy.typing import NDArray
 
 from deckhand.win_model import features
 from deckhand.win_model.features import TrainingBattles
-from deckhand.win_model.model import FloatArray, WinModel
+from deckhand.win_model.model import WinModel
+from deckhand.win_model.regression import fit_logistic_regression
 from deckhand.win_model.vocabulary import CardVocabulary
 
 MAX_TRAINING_BATTLES = 1_000_000
-MAX_ITERATIONS = 200
-# On the gradient of the mean loss. The scaled features have small gradients, and scikit-learn's
-# default stops before the card-against-card terms are fitted.
-TOLERANCE = 1e-6
 
 
 def fit_win_model(battles: TrainingBattles, vocabulary: CardVocabulary) -> WinModel:
     card_count = vocabulary.card_count
-    weights = _fit_weights(battles, card_count)
+    weights = fit_logistic_regression(features.build_feature_matrix(battles, card_count), battles.is_win)
     pair_columns, pair_signs = features.build_pair_columns(card_count)
     return WinModel(
         card_ids=vocabulary.card_ids,
@@ -28,18 +25,6 @@ def fit_win_model(battles: TrainingBattles, vocabulary: CardVocabulary) -> WinMo
         owner_advantage=features.OWNER_SCALE * float(weights[-1]),
         battle_count=len(battles.is_win),
     )
-
-
-def _fit_weights(battles: TrainingBattles, card_count: int) -> FloatArray:
-    has_both_results = 0 < battles.is_win.sum() < len(battles.is_win)
-    if not has_both_results:
-        return np.zeros(features.count_features(card_count))
-    # Imported here because it takes over a second, which every CLI command and worker would pay.
-    from sklearn.linear_model import LogisticRegression
-
-    regression = LogisticRegression(fit_intercept=False, max_iter=MAX_ITERATIONS, tol=TOLERANCE)
-    regression.fit(features.build_feature_matrix(battles, card_count), battles.is_win)
-    return np.asarray(regression.coef_[0], dtype=np.float64)
 
 
 def _count_matchup_battles(battles: TrainingBattles, size: int) -> NDArray[np.int64]:

@@ -1,5 +1,6 @@
 from dataclasses import replace
 
+import numpy as np
 import pytest
 
 from deckhand.win_model.training import fit_win_model
@@ -89,9 +90,16 @@ def test_level_gap_is_capped(model):
     assert model.adjust_for_levels(0.5, 10) == model.adjust_for_levels(0.5, 3)
 
 
-def test_battles_with_one_result_give_a_neutral_model():
-    battles = simulate_training_battles(50)
-
-    model = fit_win_model(replace(battles, is_win=battles.is_win | True), VOCABULARY)
+def test_no_battles_give_a_neutral_model():
+    model = fit_win_model(simulate_training_battles(0), VOCABULARY)
 
     assert model.explain_battle(COUNTERED_DECK, COUNTER_DECK, 2).win_probability == 0.5
+
+
+@pytest.mark.parametrize(("battles", "is_counter"), [(250, False), (2500, True)])
+def test_small_effect_is_a_counter_only_with_a_large_sample(model, battles, is_counter):
+    matchups = np.zeros_like(model.card_matchups)
+    matchups[COUNTERED_CARD, COUNTER_CARD] = -0.16
+    model = replace(model, card_matchups=matchups, matchup_battles=np.full(matchups.shape, battles))
+
+    assert bool(model.find_counters(COUNTERED_DECK).items) is is_counter
