@@ -14,7 +14,9 @@ MAX_TRAINING_BATTLES = 1_000_000
 
 def fit_win_model(battles: TrainingBattles, vocabulary: CardVocabulary) -> WinModel:
     card_count = vocabulary.card_count
-    weights = fit_logistic_regression(features.build_feature_matrix(battles, card_count), battles.is_win)
+    weights = fit_logistic_regression(
+        features.build_feature_matrix(battles, card_count), battles.is_win
+    )
     pair_columns, pair_signs = features.build_pair_columns(card_count)
     return WinModel(
         card_ids=vocabulary.card_ids,
