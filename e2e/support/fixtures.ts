@@ -4,6 +4,9 @@ import {test as base, expect, type Page} from '@playwright/test';
 // Chromium logs every failed request itself, including the failures that tests provoke.
 const BROWSER_NETWORK_MESSAGE =
   /Failed to load resource|WebSocket connection to|GL Driver Message/;
+// React logs this in dev mode only, for the SVG of react-native-circular-progress.
+const PROGRESS_RING_MESSAGE = /Invalid DOM property.*transform-origin/s;
+const IGNORED_MESSAGES = [BROWSER_NETWORK_MESSAGE, PROGRESS_RING_MESSAGE];
 
 /** Playwright's `test`, failing on any console error, console warning or uncaught exception. */
 export const test = base.extend({
@@ -17,7 +20,10 @@ export const test = base.extend({
     page.on('pageerror', error => problems.push(error.stack ?? error.message));
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !BROWSER_NETWORK_MESSAGE.test(message.text())) {
+      const isIgnored = IGNORED_MESSAGES.some(pattern =>
+        pattern.test(message.text()),
+      );
+      if (isProblem && !isIgnored) {
         problems.push(message.text());
       }
     });
