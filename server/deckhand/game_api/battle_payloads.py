@@ -4,6 +4,7 @@ These are `TypedDict`s because the import validates thousands of battles a secon
 model instances. `battle_conversion.py` builds the models that the rest of the server uses.
 """
 
+import gc
 from dataclasses import dataclass
 from typing import Annotated, Any, NotRequired
 
@@ -100,12 +101,17 @@ LOG_ADAPTER = TypeAdapter(list[LogEntry])
 
 def parse_raw_battle_log(content: bytes | str) -> RawBattleLog:
     """Parse a JSON array of battles. Malformed entries are set aside; the first one is logged."""
+    # Parsing allocates about 30 containers per battle and no cycles. The collections that those
+    # allocations would trigger double the parse time.
+    gc.disable()
     try:
         entries = LOG_ADAPTER.validate_json(content)
     except ValidationError as error:
         is_json = error.errors(include_input=False)[0]["type"] != "json_invalid"
         cause = "expected a JSON array of battles" if is_json else describe_validation_error(error)
         raise BattleLogFormatError(cause) from None
+    finally:
+        gc.enable()
     malformed_entries = [entry for entry in entries if isinstance(entry, MalformedEntry)]
     if malformed_entries:
         log_skipped_entry(malformed_entries[0].describe_cause(), count=len(malformed_entries))
