@@ -23,8 +23,6 @@ def normalize_tag(text: str) -> str:
 
 # A tag in a game API response, which is already canonical.
 GameTag = Annotated[str, Field(pattern=TAG_PATTERN)]
-# A tag in a request body or query. The route receives the canonical tag.
-TagInput = Annotated[str, Field(max_length=MAX_TAG_INPUT_LENGTH), AfterValidator(normalize_tag)]
 TagPath = Annotated[
     str,
     Path(max_length=MAX_TAG_INPUT_LENGTH, description="A tag without `#`.", examples=["2PP"]),
