@@ -1,15 +1,48 @@
 """Converts stored battles to the response's form."""
 
-from typing import Any
+import asyncio
+from functools import lru_cache
+from typing import Any, Literal
+
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from deckhand.game_api.battle_kinds import BattleKind
 from deckhand.game_api.battles import GameBattle, GameRound, Participant, PlayedCard
+from deckhand.game_api.fetcher import Fetched
 from deckhand.players.battle_rules import LADDER_KINDS
-from deckhand.players.battle_schemas import Battle, BattleCard, BattlePartner, BattleRound
+from deckhand.players.battle_schemas import (
+    Battle,
+    BattleCard,
+    BattlePartner,
+    BattleRound,
+    PlayerBattles,
+)
+from deckhand.players.history_queries import load_battles
 from deckhand.players.insights import BattleExplainer
+from deckhand.players.live_win_chance import MAX_FORM_BATTLES, estimate_live_win_chance
 
 # In other modes the game's trophy fields are absent, or count a challenge's wins.
 TROPHY_KINDS = LADDER_KINDS | {BattleKind.RANKED}
+
+
+async def build_player_battles(
+    session: AsyncSession, tag: str, history: Fetched[list[GameBattle]], explainer: BattleExplainer
+) -> PlayerBattles:
+    snapshot = explainer.snapshot
+    live_win_chance = None
+    if snapshot is not None:
+        recent = await load_battles(session, tag, limit=MAX_FORM_BATTLES, is_rated_only=True)
+        live_win_chance = estimate_live_win_chance(recent, snapshot)
+    items = await asyncio.to_thread(
+        lambda: [build_battle(item, explainer) for item in history.value]
+    )
+    return PlayerBattles(
+        items=items,
+        live_win_chance=live_win_chance,
+        fetched_at=history.fetched_at,
+        is_stale=history.is_stale,
+        is_sample_data=snapshot is not None and snapshot.is_sample_data,
+    )
 
 
 def build_battle(battle: GameBattle, explainer: BattleExplainer) -> Battle:
@@ -52,11 +85,16 @@ def _get_round_fields(game: GameBattle | GameRound) -> dict[str, Any]:
 
 
 def _build_card(card: PlayedCard) -> BattleCard:
+    return _get_shared_card(card.card_id, card.level, card.evolution_level, card.is_hero)
+
+
+# Constructing 16 card models would be a third of the time per battle.
+@lru_cache(maxsize=4096)
+def _get_shared_card(
+    card_id: int, level: int, evolution_level: Literal[0, 1], is_hero: bool
+) -> BattleCard:
     return BattleCard(
-        card_id=card.card_id,
-        level=card.level,
-        evolution_level=card.evolution_level,
-        is_hero=card.is_hero,
+        card_id=card_id, level=level, evolution_level=evolution_level, is_hero=is_hero
     )
 
 

@@ -25,28 +25,36 @@ LOOKUP_RETENTION = timedelta(days=1)
 
 
 async def fetch_history(
+    session: AsyncSession, game_api: GameApi, tag: str
+) -> Fetched[list[GameBattle]]:
+    """Return every known battle of the player, newest first, including the current log's."""
+    return await merge_log(session, tag, await fetch_log(session, game_api, tag))
+
+
+async def fetch_log(
+    session: AsyncSession, game_api: GameApi, tag: str
+) -> Fetched[list[GameBattle]]:
+    """If the game API fails, a player with a stored history gets an empty, stale log."""
+    try:
+        return await game_api.fetch_battle_log(tag)
+    except ApiError:
+        player = await session.get(RecordedPlayer, tag)
+        if player is None:
+            raise
+        return Fetched([], player.fetched_at, is_stale=True)
+
+
+async def merge_log(
     session: AsyncSession,
-    game_api: GameApi,
     tag: str,
+    log: Fetched[list[GameBattle]],
     *,
     limit: int = MAX_HISTORY_LENGTH,
     since: datetime | None = None,
     is_linked: bool = False,
 ) -> Fetched[list[GameBattle]]:
-    """Store the player's current log and return their history, newest first.
-
-    `is_linked` also has the worker poll the player. If the game API fails, the stored history is
-    returned as stale; without one, the `ApiError` propagates.
-    """
-    try:
-        log = await game_api.fetch_battle_log(tag)
-    except ApiError:
-        player = await session.get(RecordedPlayer, tag)
-        if player is None:
-            raise
-        log = Fetched([], player.fetched_at, is_stale=True)
-    if not _is_recorded(await session.get(RecordedPlayer, tag), log, is_linked=is_linked):
-        await record_log(session, tag, log, is_linked=is_linked)
+    """Store `log` and return the history, newest first."""
+    await record_log(session, tag, log, is_linked=is_linked)
     battles = await load_battles(session, tag, limit=limit, since=since)
     return Fetched(battles, log.fetched_at, log.is_stale)
 
@@ -54,6 +62,7 @@ async def fetch_history(
 async def record_log(
     session: AsyncSession, tag: str, log: Fetched[list[GameBattle]], *, is_linked: bool = False
 ) -> None:
+    """`is_linked` starts or prolongs the worker's polling of the player."""
     now = datetime.now(UTC)
     await upsert_player(
         session,
@@ -64,13 +73,3 @@ async def record_log(
         next_poll_at=log.fetched_at + POLL_INTERVAL,
     )
     await insert_new_battles(session, tag, log.value)
-
-
-def _is_recorded(
-    player: RecordedPlayer | None, log: Fetched[list[GameBattle]], *, is_linked: bool
-) -> bool:
-    """True if `record_log` would add nothing, as for repeated requests for one cached log."""
-    if player is None or player.fetched_at < log.fetched_at:
-        return False
-    is_polled = player.poll_until is not None and player.poll_until > datetime.now(UTC)
-    return is_polled or not is_linked

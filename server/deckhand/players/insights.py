@@ -24,7 +24,7 @@ from deckhand.players.battle_schemas import (
 )
 from deckhand.players.takeaways import RoundFacts, write_takeaways
 
-BOAT_DEFENSE_TAKEAWAY = "The boat defended itself, so this battle counts toward no session."
+BOAT_DEFENSE_TAKEAWAY = "The clan’s boat defended itself; nobody played this side."  # noqa: RUF001
 
 
 def build_battle_id(battle: GameBattle) -> str:
@@ -102,9 +102,11 @@ def _add_model_figures(
     insight: BattleInsight, game: GameBattle | GameRound, snapshot: MetaSnapshot
 ) -> None:
     deck, opposing_deck = get_card_ids(game.player.cards), get_card_ids(game.opponent.cards)
-    counters = snapshot.win_model.find_counters(deck, among=opposing_deck)
+    # A card that both decks hold gives neither an edge.
+    candidates = [card_id for card_id in opposing_deck if card_id not in deck]
+    counters = snapshot.win_model.find_counters(deck, among=candidates)
     insight.counters = [counter.card_id for counter in counters.items]
-    insight.is_counter_data_low = counters.is_low_data
+    insight.is_counter_data_low = counters.is_low_data and bool(candidates)
     explanation = snapshot.win_model.explain_battle(deck, opposing_deck, insight.level_diff)
     # Whole percentage points, with the matchup as the remainder, so that the parts add up.
     total, level_effect = round(explanation.win_probability, 2), round(explanation.level_effect, 2)

@@ -11,8 +11,8 @@ from deckhand.players.battle_schemas import LiveWinChance
 
 MIN_FORM_BATTLES = 5
 MAX_FORM_BATTLES = 10
-# Players' true win rates spread about 5 points around their decks', which is a prior of this size.
-FORM_PRIOR_BATTLES = 100
+# Assumes that players' true win rates have a standard deviation of 7 points around the prediction.
+FORM_PRIOR_BATTLES = 50
 Z_SCORE_95 = 1.96
 
 

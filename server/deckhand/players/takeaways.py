@@ -14,7 +14,8 @@ MAX_TAKEAWAYS = 4
 MIN_LEVEL_GAP = 0.5
 MIN_CARD_LEVEL_DEFICIT = 2
 MAX_CLOSE_HIT_POINTS = 400
-MIN_WIN_CHANCE_EDGE = 0.07
+MAX_LOW_CHANCE = 0.43
+MIN_HIGH_CHANCE = 0.57
 MAX_POOR_ELIXIR_SCORE = 20
 MIN_GOOD_ELIXIR_SCORE = 85
 MIN_LEAK_GAP = 4
@@ -101,10 +102,10 @@ def describe_surprise(facts: RoundFacts) -> str | None:
     if facts.insight.win_chance is None:
         return None
     chance = facts.insight.win_chance.total
-    if facts.is_win and chance <= 0.5 - MIN_WIN_CHANCE_EDGE:
-        return f"An upset: decks and levels put the chance at only {chance:.0%}."
-    if facts.is_loss and chance >= 0.5 + MIN_WIN_CHANCE_EDGE:
-        return f"One that got away: decks and levels put the chance at {chance:.0%}."
+    if facts.is_win and chance <= MAX_LOW_CHANCE:
+        return f"An upset: only {chance:.0%} to win on paper."
+    if facts.is_loss and chance >= MIN_HIGH_CHANCE:
+        return f"One that got away: {chance:.0%} to win on paper."
     return None
 
 
@@ -112,15 +113,15 @@ def describe_odds(facts: RoundFacts) -> str | None:
     if facts.insight.win_chance is None or describe_surprise(facts):
         return None
     chance = facts.insight.win_chance.total
-    if abs(chance - 0.5) < MIN_WIN_CHANCE_EDGE:
-        return f"An even battle on paper, with a win chance of {chance:.0%}."
-    outlook = "Favoured" if chance > 0.5 else "Uphill"
-    return f"{outlook} from the start, with a win chance of {chance:.0%}."
+    if MAX_LOW_CHANCE < chance < MIN_HIGH_CHANCE:
+        return f"Even on paper: {chance:.0%} to win."
+    outlook = "Favoured" if chance >= MIN_HIGH_CHANCE else "Uphill"
+    return f"{outlook} from the start: {chance:.0%} to win."
 
 
 def describe_high_leak(facts: RoundFacts) -> str | None:
     rating = facts.insight.elixir_score
-    if rating is None or rating.score > MAX_POOR_ELIXIR_SCORE:
+    if rating is None or rating.score > MAX_POOR_ELIXIR_SCORE or not facts.has_standard_rules:
         return None
     share = min(100 - rating.score, 99)
     leak = facts.player.elixir_leaked
@@ -131,7 +132,9 @@ def describe_low_leak(facts: RoundFacts) -> str | None:
     rating, leak = facts.insight.elixir_score, facts.player.elixir_leaked
     if rating is None or leak is None or rating.score < MIN_GOOD_ELIXIR_SCORE:
         return None
-    return "No elixir leaked." if round(leak, 1) == 0 else f"Leaked only {leak:.1f} elixir."
+    return (
+        "Not a drop of elixir leaked." if leak == 0 else f"Leaked only {max(leak, 0.1):.1f} elixir."
+    )
 
 
 def describe_leak_gap(facts: RoundFacts) -> str | None:
@@ -180,8 +183,8 @@ LOSS_RULES: list[TakeawayRule] = [
     describe_form_deficit,
     describe_lowest_card,
     describe_odds,
-    describe_leak_gap,
     describe_level_lead,
+    describe_leak_gap,
     describe_deck_cost_gap,
     describe_low_leak,
     describe_even_levels,
@@ -193,10 +196,10 @@ WIN_RULES: list[TakeawayRule] = [
     describe_counter,
     describe_low_leak,
     describe_level_lead,
-    describe_high_leak,
-    describe_leak_gap,
     describe_form_deficit,
     describe_odds,
+    describe_high_leak,
+    describe_leak_gap,
     describe_deck_cost_gap,
     describe_even_levels,
 ]

@@ -80,7 +80,7 @@ async def test_boat_defense_has_no_leak_and_no_judgement(request_battle):
 
     assert battle["elixirLeaked"] is None
     assert battle["insight"]["takeaways"] == [
-        "The boat defended itself, so this battle counts toward no session."
+        "The clan’s boat defended itself; nobody played this side."
     ]
 
 

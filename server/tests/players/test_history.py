@@ -69,3 +69,14 @@ async def test_outage_without_a_history_is_503(client, http_stub):
     response = await client.get(BATTLES_PATH)
 
     assert (response.status_code, response.json()["code"]) == (503, "game_api_maintenance")
+
+
+async def test_cached_log_gives_304_for_the_same_query_only(client, http_stub):
+    http_stub.add_json(LOG_PATH, make_log("WL"), headers={"cache-control": "max-age=60"})
+    etag = (await client.get(BATTLES_PATH)).headers["etag"]
+
+    unchanged = await client.get(BATTLES_PATH, headers={"if-none-match": etag})
+    limited = await client.get(BATTLES_PATH, params={"limit": 1})
+
+    assert unchanged.status_code == 304
+    assert get_minutes(limited.json()) == [1]

@@ -60,6 +60,12 @@ def test_counter_is_found_and_named(snapshot):
     assert insight.takeaways[0] == "Faced Mega Knight, a counter to this deck."
 
 
+def test_mirror_match_has_no_counters(snapshot):
+    insight = explain_result("L", snapshot, opponent={"cards": HOG_DECK})
+
+    assert (insight.counters, insight.is_counter_data_low) == ([], False)
+
+
 def test_counters_are_low_data_in_a_small_corpus():
     insight = explain_result("L", build_test_snapshot([make_battles(wins=100, losses=900)]))
 

@@ -1,12 +1,15 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {format} from 'date-fns/format';
+import {subHours} from 'date-fns/subHours';
 import {formatDateTime, formatMinutes, joinDetails} from '~/domain/format';
 import type {Session} from '~/domain/sessions';
 import {i18n} from '~/i18n/i18n';
 import {useCustomSessionName} from '~/store/sessionEditsStore';
 
+/** A session after midnight belongs to the night of the day before. */
+const DAY_START_HOUR = 5;
 const DAY_PERIODS = [
-  {endHour: 5, name: 'night'},
+  {endHour: DAY_START_HOUR, name: 'night'},
   {endHour: 12, name: 'morning'},
   {endHour: 17, name: 'afternoon'},
   {endHour: 22, name: 'evening'},
@@ -22,7 +25,7 @@ export function useSessionName(session: Session): string {
   return (
     customName ??
     i18n.t('session.history.defaultName', {
-      weekday: format(start, 'EEEE'),
+      weekday: format(subHours(start, DAY_START_HOUR), 'EEEE'),
       dayPeriod: i18n.t(`session.history.dayPeriods.${period}`),
     })
   );

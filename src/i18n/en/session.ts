@@ -143,7 +143,7 @@ export const session = {
         loss: {
           low: 'The odds were against this one',
           even: 'This one was there to win',
-          high: 'This one should have been a win',
+          high: 'A good chance that got away',
         },
         draw: {
           low: 'Held against the odds',
