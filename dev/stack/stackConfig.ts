@@ -51,6 +51,8 @@ export function createStackConfig(
       LOG_LEVEL: environment.LOG_LEVEL || 'WARNING',
       LOG_FORMAT: 'text',
       PYTHONUNBUFFERED: '1',
+      // Container images often set this; each process would then recompile every package.
+      PYTHONDONTWRITEBYTECODE: '',
       // Celery prints eight lines about this in a container that runs as root.
       PYTHONWARNINGS: "ignore:You're running the worker with superuser",
       ...(environment.SMTP_HOST && mode !== 'e2e'
