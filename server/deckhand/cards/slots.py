@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 
 from deckhand.cards.catalog import CardCatalog
-from deckhand.cards.deck import DeckCard
+from deckhand.cards.deck import DECK_SIZE, DeckCard
 
 EVOLUTION_SLOT = 0
 HERO_SLOT = 1
@@ -13,6 +13,11 @@ MAX_CHAMPIONS = 2
 
 def count_champions(card_ids: Collection[int], catalog: CardCatalog) -> int:
     return sum(catalog.is_champion(card_id) for card_id in card_ids)
+
+
+def is_legal_deck(card_ids: Collection[int], catalog: CardCatalog) -> bool:
+    has_distinct_cards = len(card_ids) == len(set(card_ids)) == DECK_SIZE
+    return has_distinct_cards and count_champions(card_ids, catalog) <= MAX_CHAMPIONS
 
 
 def arrange_deck(cards: Sequence[DeckCard], catalog: CardCatalog) -> list[DeckCard]:

@@ -2,8 +2,8 @@ import pytest
 
 from deckhand.cards.catalog import get_bundled_catalog
 from deckhand.cards.deck import DeckCard
-from deckhand.cards.slots import arrange_deck, count_champions
-from tests.game_api.factories import get_card_ids
+from deckhand.cards.slots import arrange_deck, is_legal_deck
+from tests.game_api.factories import HOG_DECK, get_card_ids
 
 CATALOG = get_bundled_catalog()
 
@@ -34,5 +34,14 @@ def test_special_cards_move_to_their_slots(labels, expected):
     assert arrange_deck(build_cards(labels), CATALOG) == build_cards(expected)
 
 
-def test_heroes_do_not_count_as_champions():
-    assert count_champions(get_card_ids("Monk, Knight, Archer Queen"), CATALOG) == 2
+@pytest.mark.parametrize(
+    ("card_ids", "expected"),
+    [
+        (HOG_DECK[:6] + get_card_ids("Monk, Goblinstein"), True),
+        (HOG_DECK[:5] + get_card_ids("Monk, Goblinstein, Archer Queen"), False),
+        (HOG_DECK[:7], False),
+        (HOG_DECK[:7] + HOG_DECK[:1], False),
+    ],
+)
+def test_legal_deck_has_eight_different_cards_and_at_most_two_champions(card_ids, expected):
+    assert is_legal_deck(card_ids, CATALOG) is expected
