@@ -41,7 +41,9 @@ def convert_battle(battle: RawBattle, player_tag: str) -> GameBattle:
     # In 2v2 the log owner can be listed second.
     raw_team = sorted(battle["team"], key=lambda participant: participant["tag"] != player_tag)
     team = [_convert_participant(participant, has_leak) for participant in raw_team]
-    opponents = [_convert_participant(participant, has_leak) for participant in battle["opponent"]]
+    # Nobody plays a defending boat, so its reported leak of 0 means nothing.
+    has_opponent_leak = has_leak and kind is not BattleKind.BOAT_ATTACK
+    opponents = [_convert_participant(item, has_opponent_leak) for item in battle["opponent"]]
     rounds = _convert_rounds(raw_team[0], battle["opponent"][0], has_leak)
     player, opponent = team[0], opponents[0]
     if rounds:

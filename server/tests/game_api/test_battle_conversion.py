@@ -98,6 +98,12 @@ def test_leak_is_unavailable_at_another_elixir_rate():
     assert battle.player.elixir_leaked is None
 
 
+def test_attacked_boat_has_no_leak():
+    [battle] = parse_battles(make_battle(kind="boat", boatBattleSide="attacker"))
+
+    assert (battle.player.elixir_leaked, battle.opponent.elixir_leaked) == (2.5, None)
+
+
 def test_destroyed_princess_towers_are_left_out():
     player = make_participant(kingTowerHitPoints=4000, princessTowersHitPoints=[0, 120])
 
