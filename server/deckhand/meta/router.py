@@ -17,7 +17,7 @@ from deckhand.meta.card_figures import (
 )
 from deckhand.meta.deck_detail import build_deck_detail
 from deckhand.meta.dependencies import CurrentSnapshot
-from deckhand.meta.response_cache import Responder
+from deckhand.meta.responder import Responder
 from deckhand.meta.schemas import (
     ArchetypeList,
     CardDailyList,

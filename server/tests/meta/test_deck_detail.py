@@ -91,6 +91,20 @@ def test_hardest_cards_are_low_data_with_few_battles():
     assert (detail.hardest_cards, detail.is_hardest_cards_low_data) == ([], True)
 
 
+def test_hardest_card_is_the_one_that_turns_the_matchup():
+    bowler_deck = replace_card(GOLEM_DECK, "Lumberjack", "Bowler")
+
+    detail = build_detail(
+        [
+            make_battles(wins=5000, losses=5000, opponent_deck=GOLEM_DECK),
+            make_battles(wins=3000, losses=7000, opponent_deck=bowler_deck),
+            make_battles(BAIT_DECK, wins=5000, losses=5000, opponent_deck=bowler_deck),
+        ]
+    )
+
+    assert [card.card_id for card in detail.hardest_cards] == get_card_ids("Bowler")
+
+
 def test_substitutes_differ_by_exactly_one_card():
     two_changes = replace_card(TESLA_HOG_DECK, "Ice Golem", "Knight")
 
