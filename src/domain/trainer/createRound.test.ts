@@ -8,16 +8,29 @@ const HAND_INDEXES = [0, 1, 2, 3];
 const REACTION_SECONDS = 0.3;
 const SEEDS = Array.from({length: 20}, (_, index) => index);
 
-const findCards = names => names.split(',').map(name => bundledCatalog.cards.find(card => card.name === name));
+const findCards = names =>
+  names
+    .split(',')
+    .map(name => bundledCatalog.cards.find(card => card.name === name));
 const DECKS = {
-  cycle: findCards('Hog Rider,Musketeer,Ice Golem,Skeletons,Cannon,Ice Spirit,Fireball,The Log'),
-  bait: findCards('Goblin Barrel,Knight,Princess,Goblin Gang,Inferno Tower,Rocket,Mirror,The Log'),
-  beatdown: findCards('Golem,Night Witch,Baby Dragon,Lumberjack,Tornado,Lightning,Mega Minion,Barbarian Barrel'),
+  cycle: findCards(
+    'Hog Rider,Musketeer,Ice Golem,Skeletons,Cannon,Ice Spirit,Fireball,The Log',
+  ),
+  bait: findCards(
+    'Goblin Barrel,Knight,Princess,Goblin Gang,Inferno Tower,Rocket,Mirror,The Log',
+  ),
+  beatdown: findCards(
+    'Golem,Night Witch,Baby Dragon,Lumberjack,Tornado,Lightning,Mega Minion,Barbarian Barrel',
+  ),
 };
-const MATCHUPS = Object.keys(DECKS).flatMap(player => Object.keys(DECKS).map(opponent => [player, opponent]));
+const MATCHUPS = Object.keys(DECKS).flatMap(player =>
+  Object.keys(DECKS).map(opponent => [player, opponent]),
+);
 
 function listOptions(round, time) {
-  return HAND_INDEXES.map(index => playCard(round, index, time)).filter(option => option !== round);
+  return HAND_INDEXES.map(index => playCard(round, index, time)).filter(
+    option => option !== round,
+  );
 }
 
 function playCarefully(round, time) {
@@ -25,7 +38,9 @@ function playCarefully(round, time) {
   if (getPendingPush(round, time)?.hasArrived) {
     return options[0] ?? round;
   }
-  const safeOption = options.find(option => !findOverCommit(option, option.plays.at(-1)));
+  const safeOption = options.find(
+    option => !findOverCommit(option, option.plays.at(-1)),
+  );
   return getElixir(round, time) >= 8 && safeOption ? safeOption : round;
 }
 
@@ -45,26 +60,38 @@ function getMeanScore([player, opponent], strategy) {
 
 describe('createRound', () => {
   it('repeats a round for the same seed', () => {
-    expect(createRound(DECKS.cycle, DECKS.bait, 7)).toEqual(createRound(DECKS.cycle, DECKS.bait, 7));
+    expect(createRound(DECKS.cycle, DECKS.bait, 7)).toEqual(
+      createRound(DECKS.cycle, DECKS.bait, 7),
+    );
   });
 
   it('varies the pushes with the seed', () => {
-    expect(createRound(DECKS.cycle, DECKS.bait, 7).pushes).not.toEqual(createRound(DECKS.cycle, DECKS.bait, 8).pushes);
+    expect(createRound(DECKS.cycle, DECKS.bait, 7).pushes).not.toEqual(
+      createRound(DECKS.cycle, DECKS.bait, 8).pushes,
+    );
   });
 
   it("builds pushes from the opponent's cards", () => {
-    const pushedCardIds = createRound(DECKS.cycle, DECKS.beatdown, 1).pushes.flatMap(push => push.cardIds);
+    const pushedCardIds = createRound(
+      DECKS.cycle,
+      DECKS.beatdown,
+      1,
+    ).pushes.flatMap(push => push.cardIds);
 
-    expect(DECKS.beatdown.map(card => card.id)).toEqual(expect.arrayContaining(pushedCardIds));
+    expect(DECKS.beatdown.map(card => card.id)).toEqual(
+      expect.arrayContaining(pushedCardIds),
+    );
   });
 
   it('deals Mirror last', () => {
-    expect(createRound(DECKS.bait, DECKS.cycle, 1).cards.at(-1).elixir).toBeNull();
+    expect(
+      createRound(DECKS.bait, DECKS.cycle, 1).cards.at(-1).elixir,
+    ).toBeNull();
   });
 });
 
 describe.each(MATCHUPS)('the score with %s against %s', (player, opponent) => {
- const matchup = [player, opponent];
+  const matchup = [player, opponent];
 
   it('is over 90 for careful play', () => {
     expect(getMeanScore(matchup, playCarefully)).toBeGreaterThan(90);

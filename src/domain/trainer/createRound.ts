@@ -13,9 +13,16 @@ const MAX_PUSH_COST = 8;
 type RandomGenerator = ReturnType<typeof mersenne>;
 
 /** The same `seed` and decks give the same hand and pushes. */
-export function createRound(playerCards: Card[], opponentCards: Card[], seed: number): Round {
+export function createRound(
+  playerCards: Card[],
+  opponentCards: Card[],
+  seed: number,
+): Round {
   const generator = mersenne(seed);
-  const cards = shuffleItems(playerCards, generator).map(({id, elixir}) => ({cardId: id, elixir}));
+  const cards = shuffleItems(playerCards, generator).map(({id, elixir}) => ({
+    cardId: id,
+    elixir,
+  }));
   const pushes: Push[] = [];
   for (const baseTime of ARRIVAL_TIMES) {
     const arrivalTime = baseTime + uniformInt(generator, -1, 1);
@@ -28,20 +35,33 @@ export function createRound(playerCards: Card[], opponentCards: Card[], seed: nu
   }
   return {
     // As in the game, Mirror is never in the opening hand.
-    cards: [...cards.filter(card => card.elixir !== null), ...cards.filter(card => card.elixir === null)],
+    cards: [
+      ...cards.filter(card => card.elixir !== null),
+      ...cards.filter(card => card.elixir === null),
+    ],
     pushes,
     plays: [],
   };
 }
 
 /** Adds attackers, then other cards, until the push costs enough. */
-function pickPushCards(cards: Card[], generator: RandomGenerator): Pick<Push, 'cardIds' | 'cost'> {
+function pickPushCards(
+  cards: Card[],
+  generator: RandomGenerator,
+): Pick<Push, 'cardIds' | 'cost'> {
   const shuffledCards = shuffleItems(cards, generator);
-  const candidates = [...shuffledCards.filter(isAttacker), ...shuffledCards.filter(card => !isAttacker(card))];
+  const candidates = [
+    ...shuffledCards.filter(isAttacker),
+    ...shuffledCards.filter(card => !isAttacker(card)),
+  ];
   const cardIds: number[] = [];
   let cost = 0;
   for (const {id, elixir} of candidates) {
-    if (elixir !== null && cost < MIN_PUSH_COST && cost + elixir <= MAX_PUSH_COST) {
+    if (
+      elixir !== null &&
+      cost < MIN_PUSH_COST &&
+      cost + elixir <= MAX_PUSH_COST
+    ) {
       cardIds.push(id);
       cost += elixir;
     }
@@ -56,7 +76,11 @@ function isAttacker(card: Card): boolean {
 function shuffleItems<Item>(items: Item[], generator: RandomGenerator): Item[] {
   const shuffledItems: Item[] = [];
   for (const item of items) {
-    shuffledItems.splice(uniformInt(generator, 0, shuffledItems.length), 0, item);
+    shuffledItems.splice(
+      uniformInt(generator, 0, shuffledItems.length),
+      0,
+      item,
+    );
   }
   return shuffledItems;
 }

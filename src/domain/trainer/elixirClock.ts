@@ -17,6 +17,7 @@ export function getGeneratedElixir(startTime: number, endTime: number): number {
 
 /** The time at which a bar that holds `elixir` at `startTime` is full. */
 export function getFullBarTime(startTime: number, elixir: number): number {
-  const singleRateTime = (getTotalElixir(startTime) + MAX_ELIXIR - elixir) * SECONDS_PER_ELIXIR;
+  const singleRateTime =
+    (getTotalElixir(startTime) + MAX_ELIXIR - elixir) * SECONDS_PER_ELIXIR;
   return singleRateTime - Math.max(0, singleRateTime - DOUBLE_ELIXIR_TIME) / 2;
 }

@@ -1,10 +1,26 @@
 import {findMistakes, calculateRoundScore} from './mistakes';
-import {getCardCycle, getElixir, getPendingPush, isPushStopped, playCard} from './round';
+import {
+  getCardCycle,
+  getElixir,
+  getPendingPush,
+  isPushStopped,
+  playCard,
+} from './round';
 
-const PUSH = {cardIds: [99], cost: 6, announceTime: 0, arrivalTime: 12, deadline: 15};
+const PUSH = {
+  cardIds: [99],
+  cost: 6,
+  announceTime: 0,
+  arrivalTime: 12,
+  deadline: 15,
+};
 
 function makeRound({costs = [3, 3, 3, 3, 3, 3, 3, 3], pushes = []} = {}) {
-  return {cards: costs.map((elixir, cardId) => ({cardId, elixir})), pushes, plays: []};
+  return {
+    cards: costs.map((elixir, cardId) => ({cardId, elixir})),
+    pushes,
+    plays: [],
+  };
 }
 
 describe('elixir', () => {
@@ -27,7 +43,9 @@ describe('playCard', () => {
   it('puts the next card in the played slot and the played card last', () => {
     const round = playCard(makeRound(), 1, 0);
 
-    expect(getCardCycle(round).map(card => card.cardId)).toEqual([0, 4, 2, 3, 5, 6, 7, 1]);
+    expect(getCardCycle(round).map(card => card.cardId)).toEqual([
+      0, 4, 2, 3, 5, 6, 7, 1,
+    ]);
   });
 
   it('ignores an unaffordable card', () => {
@@ -37,7 +55,11 @@ describe('playCard', () => {
   });
 
   it('charges Mirror one more than the previous play', () => {
-    const round = playCard(makeRound({costs: [2, 3, 3, 3, null, 3, 3, 3]}), 0, 0);
+    const round = playCard(
+      makeRound({costs: [2, 3, 3, 3, null, 3, 3, 3]}),
+      0,
+      0,
+    );
 
     expect(playCard(round, 0, 0).plays[1].cost).toBe(3);
   });
@@ -61,13 +83,21 @@ describe('mistakes', () => {
   it('include a leak from the full bar to the next play', () => {
     const round = playCard(makeRound(), 0, 17);
 
-    expect(findMistakes(round, 18)).toEqual([{kind: 'leak', t: expect.closeTo(14), seconds: expect.closeTo(3)}]);
+    expect(findMistakes(round, 18)).toEqual([
+      {kind: 'leak', t: expect.closeTo(14), seconds: expect.closeTo(3)},
+    ]);
   });
 
   it('include an attack that leaves too little for the next push', () => {
-    const round = playCard(makeRound({costs: [5, 3, 3, 3, 3, 3, 3, 3], pushes: [PUSH]}), 0, 0);
+    const round = playCard(
+      makeRound({costs: [5, 3, 3, 3, 3, 3, 3, 3], pushes: [PUSH]}),
+      0,
+      0,
+    );
 
-    expect(findMistakes(round, 1)).toMatchObject([{kind: 'overCommit', cardId: 0, pushCost: 6}]);
+    expect(findMistakes(round, 1)).toMatchObject([
+      {kind: 'overCommit', cardId: 0, pushCost: 6},
+    ]);
   });
 
   it('exclude an attack whose elixir returns in time', () => {
@@ -77,6 +107,8 @@ describe('mistakes', () => {
   });
 
   it('cost 2 points per leaked second and 20 per over-commit', () => {
-    expect(calculateRoundScore([{kind: 'leak', seconds: 3}, {kind: 'overCommit'}])).toBe(74);
+    expect(
+      calculateRoundScore([{kind: 'leak', seconds: 3}, {kind: 'overCommit'}]),
+    ).toBe(74);
   });
 });

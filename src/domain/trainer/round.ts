@@ -1,5 +1,10 @@
 /** A practice round is its setup plus the plays so far; every other value is derived from them. */
-import {getGeneratedElixir, MAX_ELIXIR, ROUND_SECONDS, STARTING_ELIXIR} from './elixirClock';
+import {
+  getGeneratedElixir,
+  MAX_ELIXIR,
+  ROUND_SECONDS,
+  STARTING_ELIXIR,
+} from './elixirClock';
 
 export const HAND_SIZE = 4;
 
@@ -38,7 +43,10 @@ export interface Round {
 export function getElixir(round: Round, time: number): number {
   const lastPlay = round.plays.filter(play => play.time <= time).at(-1);
   const elixir = lastPlay?.elixirAfter ?? STARTING_ELIXIR;
-  return Math.min(MAX_ELIXIR, elixir + getGeneratedElixir(lastPlay?.time ?? 0, time));
+  return Math.min(
+    MAX_ELIXIR,
+    elixir + getGeneratedElixir(lastPlay?.time ?? 0, time),
+  );
 }
 
 /** The hand, then the draw order. A played card's slot takes the next card. */
@@ -53,11 +61,17 @@ export function getCardCycle(round: Round): RoundCard[] {
 }
 
 export function getPlayCost(round: Round, card: RoundCard): number {
-  return card.elixir ?? Math.min(MAX_ELIXIR, (round.plays.at(-1)?.cost ?? 0) + 1);
+  return (
+    card.elixir ?? Math.min(MAX_ELIXIR, (round.plays.at(-1)?.cost ?? 0) + 1)
+  );
 }
 
 /** The elixir still to be spent on the push at `pushIndex`, counting plays up to `time`. */
-export function getRemainingCost(round: Round, pushIndex: number, time: number): number {
+export function getRemainingCost(
+  round: Round,
+  pushIndex: number,
+  time: number,
+): number {
   const spentElixir = round.plays
     .filter(play => play.defendedPushIndex === pushIndex && play.time <= time)
     .reduce((total, play) => total + play.cost, 0);
@@ -71,7 +85,10 @@ export interface PendingPush extends Push {
 }
 
 /** The first push that is neither stopped nor past its deadline at `time`. */
-export function getPendingPush(round: Round, time: number): PendingPush | undefined {
+export function getPendingPush(
+  round: Round,
+  time: number,
+): PendingPush | undefined {
   return round.pushes
     .map((push, index) => ({
       ...push,
@@ -87,7 +104,8 @@ export function isPushStopped(round: Round, pushIndex: number): boolean {
 }
 
 export function countStoppedPushes(round: Round): number {
-  return round.pushes.filter((_push, index) => isPushStopped(round, index)).length;
+  return round.pushes.filter((_push, index) => isPushStopped(round, index))
+    .length;
 }
 
 /** Returns `round` itself when the card at `handIndex` is unaffordable or the round is over. */
@@ -103,6 +121,13 @@ export function playCard(round: Round, handIndex: number, time: number): Round {
   }
   const push = getPendingPush(round, time);
   const defendedPushIndex = push?.hasArrived ? push.index : null;
-  const play = {time, handIndex, cardId: card.cardId, cost, elixirAfter, defendedPushIndex};
+  const play = {
+    time,
+    handIndex,
+    cardId: card.cardId,
+    cost,
+    elixirAfter,
+    defendedPushIndex,
+  };
   return {...round, plays: [...round.plays, play]};
 }
