@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {FAKE_EMAIL, FAKE_PASSWORD} from '../../dev/fakeServer/accountRoutes';
 
@@ -6,6 +6,8 @@ import {FAKE_EMAIL, FAKE_PASSWORD} from '../../dev/fakeServer/accountRoutes';
 export async function pressButton(name) {
   const buttons = await screen.findAllByRole('button', {name});
   await fireEventAsync.press(buttons.at(-1));
+  // Navigation that follows a request happens in a later macrotask.
+  await act(() => new Promise(resolve => setTimeout(resolve)));
 }
 
 export async function fillField(label, text) {

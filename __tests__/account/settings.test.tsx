@@ -77,7 +77,6 @@ describe('Settings', () => {
     await confirmDeletion();
 
     await screen.findByText('Your data is deleted');
-    await act(() => new Promise(resolve => setTimeout(resolve, 50)));
     expect(findRequests(server, '/me').at(-1).method).toBe('delete');
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(await services.secrets.getSecret(ACCESS_TOKEN_KEY)).toBeNull();

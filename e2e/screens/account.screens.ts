@@ -1,5 +1,4 @@
-import type {Page} from '@playwright/test';
-import {createTestEmail, signInAs} from '../support/accounts';
+import {createTestEmail, pressButton, signInAs} from '../support/accounts';
 import {
   captureScreen,
   expect,
@@ -10,10 +9,6 @@ import {
 import {SAMPLE_PLAYERS} from '../support/samplePlayers';
 
 const playerTag = SAMPLE_PLAYERS.winningRun.tag;
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).last().click();
-}
 
 test('More and Settings, signed out', async ({page}) => {
   await openApp(page);
@@ -36,13 +31,15 @@ test('More and Settings with Pro', async ({page}) => {
   await signInAs(page, 'pro');
   await openApp(page, {playerTag});
   await openTab(page, 'More');
-  await expect(page.getByLabel('Trophies').last()).toBeVisible();
+  await expect(page.getByRole('button', {name: /Trophies/})).toBeVisible();
   await captureScreen(page, 'more-pro');
   await pressButton(page, /Deckhand Pro/);
   await captureScreen(page, 'paywall-pro');
   await pressButton(page, 'Done');
   await pressButton(page, 'Settings');
   await captureScreen(page, 'settings-pro');
+  await page.getByText(/is unofficial/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-about');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out');
   await pressButton(page, 'Cancel');

@@ -44,3 +44,11 @@ export async function signInAs(
   }, token);
   return email;
 }
+
+/** Clicks the last match, which is the dialog's button when a row has the same name. */
+export async function pressButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  await page.getByRole('button', {name, exact: true}).last().click();
+}

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {AccountBanner} from '~/components/account/accountBanner';
 import {AccountSettings} from '~/components/more/accountSettings';
 import {DeleteDataPanel} from '~/components/more/deleteDataPanel';
+import {TiltAlertsRow} from '~/components/session/tiltAlertsRow';
 import {AppText} from '~/components/ui/appText';
 import {ListRow} from '~/components/ui/listRow';
 import {Panel} from '~/components/ui/panel';
@@ -14,7 +15,7 @@ import {Screen} from '~/components/ui/screen';
 import {SectionHeader} from '~/components/ui/sectionHeader';
 import {useAppNavigation} from '~/navigation/navigationHooks';
 import {useLinkedTag} from '~/store/profileStore';
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 
 const ABOUT_PAGES = [
   {route: 'Methods', key: 'methods', icon: Calculator},
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={playerTag ?? t('more.settings.noTag')}
           onPress={() => navigation.navigate('LinkTag')}
         />
+        <TiltAlertsRow index={1} />
       </Panel>
       <SectionHeader title={t('more.settings.accountSection')} />
       <AccountSettings />

@@ -1,3 +1,4 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -56,7 +57,12 @@ export function ProOffer({checkout}: ProOfferProps): ReactElement {
       {isOnline ? (
         <AccountBanner />
       ) : (
-        <Banner tone="notice" title={t('common.offlineTitle')} />
+        <Banner
+          tone="notice"
+          icon={WifiOff}
+          title={t('common.offlineTitle')}
+          message={t('account.paywall.offline')}
+        />
       )}
       {plan && (
         <>

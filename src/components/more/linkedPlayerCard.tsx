@@ -12,6 +12,7 @@ import {Panel} from '~/components/ui/panel';
 import {Row} from '~/components/ui/row';
 import {Skeleton, SkeletonGroup} from '~/components/ui/skeleton';
 import {formatCount, joinDetails} from '~/domain/format';
+import {getErrorMessage} from '~/i18n/getErrorMessage';
 import {useAppNavigation} from '~/navigation/navigationHooks';
 import {useLinkedTag} from '~/store/profileStore';
 import {colors} from '~/theme';
@@ -20,7 +21,7 @@ export function LinkedPlayerCard(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const playerTag = useLinkedTag();
-  const {data: profile, isFetching} = usePlayerProfile(playerTag);
+  const {data: profile, isFetching, error} = usePlayerProfile(playerTag);
 
   if (playerTag === null) {
     return (
@@ -61,6 +62,9 @@ export function LinkedPlayerCard(): ReactElement {
         )}
       </Row>
       {profile?.currentDeck && <DeckStrip cards={profile.currentDeck.cards} />}
+      {!profile && error && (
+        <AppText variant="caption">{getErrorMessage(error)}</AppText>
+      )}
       {!profile && isFetching && (
         <SkeletonGroup>
           <Skeleton height={44} />

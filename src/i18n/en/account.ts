@@ -43,7 +43,7 @@ export const account = {
     signInHeading: 'Welcome back',
     signUpHeading: 'Join the crew',
     intro: 'An account keeps Pro and your coach reports on every phone.',
-    notGameLogin: 'This isn’t your Supercell ID. Never enter that one here.',
+    notGameLogin: 'This account is separate from your Supercell ID.',
     forgotPassword: 'Forgot your password?',
     sessionEndedTitle: 'You were signed out',
     sessionEndedMessage: 'Sign in again to carry on. Nothing was lost.',
@@ -69,7 +69,7 @@ export const account = {
 
   paywall: {
     heading: 'Climb with your cards',
-    intro: 'Advice built on your levels, your battles and your clan.',
+    intro: 'Advice built on your levels and battles.',
     activeHeading: 'You’re Pro',
     activeIntro: 'Everything below is unlocked.',
     benefitsTitle: 'What you get',
@@ -78,6 +78,7 @@ export const account = {
     subscribe: 'Start Pro',
     signUpFirst: 'Sign up to continue',
     restore: 'Restore purchase',
+    offline: 'Go online to buy or restore Pro.',
     noPlansTitle: 'Can’t load the prices',
     noPlansMessage: 'The store isn’t answering. Check your connection.',
     renewal: {
@@ -94,7 +95,7 @@ export const account = {
   benefits: {
     advisor: {
       title: 'Upgrade advisor',
-      message: 'Meta decks you can play now, and what to level next',
+      message: 'Decks to play now, cards to level next',
     },
     collection: {
       title: 'Build from your collection',
@@ -159,7 +160,7 @@ export const account = {
     freeMessage: 'See what Pro adds',
     renews: '{{plan}} · renews {{date}}',
     ends: '{{plan}} · ends {{date}}',
-    grace: 'Payment failed. Fix it by {{date}} to keep Pro.',
+    grace: 'Payment failed. Fix it by {{date}}.',
     expired: 'Ended {{date}}. Your saved data is kept.',
     statuses: {active: 'Active', grace: 'Payment due', expired: 'Ended'},
     manage: 'Manage subscription',
