@@ -2,7 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {MetaDeckList} from '~/api/schema';
-import {formatCompactCount, formatCount, formatPercent} from '~/domain/format';
+import {
+  formatCompactCount,
+  formatCount,
+  formatPercent,
+  joinDetails,
+} from '~/domain/format';
 import {formatPeriod} from '~/domain/metaLabels';
 import {AppText} from '../ui/appText';
 import {Banner} from '../ui/banner';
@@ -24,6 +29,7 @@ export function DeckListSummary({
   query,
 }: DeckListSummaryProps): ReactElement {
   const {t} = useTranslation();
+  const count = list.items.length;
   const average = formatPercent(list.averageWinRate);
   return (
     <>
@@ -37,11 +43,15 @@ export function DeckListSummary({
         {list.battleCount > 0 && (
           <Row gap="xs">
             <AppText variant="caption" color="text" style={styles.summary}>
-              {t('decks.list.summary', {
-                count: matchCount,
-                battles: formatCompactCount(list.battleCount),
-                average,
-              })}
+              {joinDetails(
+                matchCount === count
+                  ? t('decks.list.deckCount', {count})
+                  : t('decks.list.matchCount', {matchCount, count}),
+                t('decks.list.source', {
+                  battles: formatCompactCount(list.battleCount),
+                  average,
+                }),
+              )}
             </AppText>
             <InfoButton
               title={t('decks.list.infoTitle')}

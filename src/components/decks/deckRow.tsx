@@ -38,7 +38,9 @@ export const DeckRow = memo(function DeckRow({
   onCopy,
 }: DeckRowProps): ReactElement {
   const catalog = useCardCatalog();
-  const {isStacked, figuresWidth, gridMargin} = useDeckRowLayout();
+  const {isStacked, figuresWidth, gridMargin, titleLength} = useDeckRowLayout();
+  const family = i18n.t(`decks.families.${deck.family}`);
+  const hasRoomForFamily = deck.name.length + family.length <= titleLength;
   return (
     <View
       testID="deckRow"
@@ -62,7 +64,7 @@ export const DeckRow = memo(function DeckRow({
             {isCurrentDeck ? (
               <Badge tone="gold" label={i18n.t('decks.row.yourDeck')} />
             ) : (
-              <Badge label={i18n.t(`decks.families.${deck.family}`)} />
+              hasRoomForFamily && <Badge label={family} />
             )}
           </Row>
           {deck.winRateChange !== null && (
@@ -70,7 +72,7 @@ export const DeckRow = memo(function DeckRow({
           )}
         </Row>
         <View style={[styles.body, !isStacked && styles.sideBySide]}>
-          <View style={!isStacked && styles.fill}>
+          <View aria-hidden style={!isStacked && styles.fill}>
             <DeckGrid cards={deck.deck.cards} estimatedMargin={gridMargin} />
           </View>
           <View

@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useCardCatalog} from '~/api/cards';
 import {colors, gradients, spacing} from '~/theme';
-import {CardTile} from '../cards/cardTile';
+import {CardArt} from '../cards/cardArt';
+import {CARD_ASPECT_RATIO, CardTile} from '../cards/cardTile';
 import {AppText} from '../ui/appText';
 import {GradientFill} from '../ui/gradientFill';
 import {OutlinedText} from '../ui/outlinedText';
@@ -17,19 +19,21 @@ const MIN_REGULAR_HEIGHT = 720;
 /** A hand of cards behind a wooden sign with the app's name. */
 export function BrandHeader(): ReactElement {
   const {t} = useTranslation();
+  const {getCard} = useCardCatalog();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const cardWidth = isCompact ? 62 : 92;
+  const sideCardSize = {width: cardWidth * 0.9, aspectRatio: CARD_ASPECT_RATIO};
   return (
     <View>
       <View aria-hidden style={styles.hand}>
-        <View style={styles.leftCard}>
-          <CardTile cardId={KNIGHT_ID} width={cardWidth * 0.9} />
+        <View style={[styles.leftCard, sideCardSize]}>
+          <CardArt card={getCard(KNIGHT_ID)} width={sideCardSize.width} />
         </View>
         <View style={styles.middleCard}>
           <CardTile cardId={HOG_RIDER_ID} width={cardWidth} />
         </View>
-        <View style={styles.rightCard}>
-          <CardTile cardId={FIREBALL_ID} width={cardWidth * 0.9} />
+        <View style={[styles.rightCard, sideCardSize]}>
+          <CardArt card={getCard(FIREBALL_ID)} width={sideCardSize.width} />
         </View>
       </View>
       <View style={[styles.sign, isCompact && styles.compactSign]}>
@@ -57,11 +61,11 @@ const styles = StyleSheet.create({
     marginBottom: -4,
   },
   leftCard: {
-    transform: [{translateX: 16}, {translateY: 22}, {rotate: '-14deg'}],
+    transform: [{translateX: 16}, {translateY: 12}, {rotate: '-14deg'}],
   },
   middleCard: {zIndex: 1},
   rightCard: {
-    transform: [{translateX: -16}, {translateY: 22}, {rotate: '14deg'}],
+    transform: [{translateX: -16}, {translateY: 12}, {rotate: '14deg'}],
   },
   sign: {
     minHeight: 100,

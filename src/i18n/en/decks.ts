@@ -63,9 +63,10 @@ export const decks = {
       '{{name}}: {{winRate}} win rate, {{battles}} battles, {{elixir}} average elixir',
   },
   list: {
-    summary_one: '1 deck · {{battles}} battles · {{average}} average',
-    summary_other:
-      '{{count, number}} decks · {{battles}} battles · {{average}} average',
+    deckCount_one: '1 deck',
+    deckCount_other: '{{count, number}} decks',
+    matchCount: '{{matchCount, number}} of {{count, number}}',
+    source: '{{battles}} battles · {{average}} average',
     infoTitle: 'These figures',
     info: 'Win rate is wins out of wins and losses. A deck is listed once it has {{minBattles}} battles in the period.\n\nAll decks together won {{average}}, so green means above that and red below it.\n\nThe arrow shows how many points the win rate moved since the period before. It’s left out if the deck was rarely played then.',
     noMatchTitle: 'No deck matches',
