@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {SAMPLE_META_DECKS} from '../../dev/fakeServer/metaRoutes';
 import {renderApp} from '../../dev/testing/renderApp';
@@ -18,7 +18,7 @@ describe('Decks', () => {
     await screen.findByText('Hog 2.6');
     await pressButton('Battles');
 
-    await pressButton('Win rate');
+    fireEvent.press(screen.getByLabelText('Win rate'));
 
     expect(server.requests.map(({query}) => query.mode)).toContain('ranked');
     expect(

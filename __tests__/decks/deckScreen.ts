@@ -1,9 +1,14 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {SAMPLE_DECK_LIST} from '../../dev/fakeServer/metaRoutes';
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 export function selectSegment(name) {

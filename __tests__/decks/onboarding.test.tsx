@@ -1,11 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {useProfileStore} from '~/store/profileStore';
 import {FAKE_PLAYER_TAGS} from '../../dev/fakeServer/playersRoutes';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';
 import {pressButton} from './deckScreen';
 
 async function submitTag(text) {
-  fireEvent.changeText(screen.getByLabelText('Your player tag'), text);
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Your player tag'),
+    text,
+  );
   await pressButton('Find me');
 }
 
@@ -60,7 +63,10 @@ describe('Onboarding', () => {
     await submitTag('#2PP');
     await screen.findByText('River Fox');
 
-    fireEvent.changeText(screen.getByLabelText('Your player tag'), '#2PPP');
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Your player tag'),
+      '#2PPP',
+    );
 
     expect(await screen.findByRole('button', {name: 'Find me'})).toBeTruthy();
     expect(screen.queryByText('River Fox')).toBeNull();

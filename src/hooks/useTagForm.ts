@@ -26,7 +26,7 @@ function validateTag(
   }
   const text = i18n.t(`onboarding.tag.problems.${problem.kind}`, {
     character: 'character' in problem ? problem.character : '',
-    alphabet: [...TAG_ALPHABET].join(' '),
+    alphabet: [...TAG_ALPHABET].join('\u00A0'),
     minLength: MIN_TAG_LENGTH,
     maxLength: MAX_TAG_LENGTH,
   });

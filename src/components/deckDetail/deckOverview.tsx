@@ -98,10 +98,5 @@ function formatUsage(usage: number): string {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  figure: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'space-around',
-    paddingHorizontal: 2,
-  },
+  figure: {alignItems: 'center', paddingHorizontal: 2},
 });

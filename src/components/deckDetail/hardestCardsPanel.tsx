@@ -1,3 +1,4 @@
+import Swords from 'lucide-react-native/icons/swords';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -5,10 +6,12 @@ import type {MetaDeckDetail} from '~/api/schema';
 import {formatCompactCount, formatSigned} from '~/domain/format';
 import {useMeasuredWidth} from '~/hooks/useMeasuredWidth';
 import {useAppNavigation} from '~/navigation/navigationHooks';
+import {colors} from '~/theme';
 import {CardTile} from '../cards/cardTile';
 import {PANEL_MARGIN} from '../decks/deckGrid';
 import {AppText} from '../ui/appText';
 import {Panel} from '../ui/panel';
+import {Row} from '../ui/row';
 
 const COLUMN_COUNT = 4;
 const MAX_TILE_WIDTH = 66;
@@ -45,11 +48,15 @@ export function HardestCardsPanel({
                   navigation.push('CardDetail', {cardId: card.cardId, mode})
                 }
               />
-              <AppText variant="caption" isCentered>
-                {t('decks.detail.hardest.battles', {
-                  battles: formatCompactCount(card.battles),
-                })}
-              </AppText>
+              <Row
+                accessible
+                aria-label={t('common.battleCount', {count: card.battles})}
+                gap="xs">
+                <Swords size={12} color={colors.textSecondary} />
+                <AppText variant="caption">
+                  {formatCompactCount(card.battles)}
+                </AppText>
+              </Row>
             </View>
           ))}
         </View>

@@ -9,6 +9,7 @@ import {
   joinDetails,
 } from '~/domain/format';
 import {formatPeriod} from '~/domain/metaLabels';
+import {useIsNarrowScreen} from '~/hooks/useIsNarrowScreen';
 import {AppText} from '../ui/appText';
 import {Banner} from '../ui/banner';
 import {DataStamp} from '../ui/dataStamp';
@@ -29,6 +30,8 @@ export function DeckListSummary({
   query,
 }: DeckListSummaryProps): ReactElement {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const period = formatPeriod(list);
   const count = list.items.length;
   const average = formatPercent(list.averageWinRate);
   return (
@@ -47,10 +50,10 @@ export function DeckListSummary({
                 matchCount === count
                   ? t('decks.list.deckCount', {count})
                   : t('decks.list.matchCount', {matchCount, count}),
-                t('decks.list.source', {
+                t('decks.list.battles', {
                   battles: formatCompactCount(list.battleCount),
-                  average,
                 }),
+                isNarrow ? period : t('decks.list.average', {average}),
               )}
             </AppText>
             <InfoButton
@@ -64,7 +67,7 @@ export function DeckListSummary({
         )}
         <DataStamp
           updatedAt={list.updatedAt}
-          details={formatPeriod(list)}
+          details={isNarrow ? undefined : period}
           isSampleData={list.isSampleData}
           query={query}
         />

@@ -11,7 +11,7 @@ const MIN_GRID_WIDTH = 4 * MIN_LABELLED_WIDTH + 3 * GRID_GAP;
 const MIN_FIGURES_WIDTH = 80;
 const MAX_FIGURES_WIDTH = 94;
 /** The rank, the change and the badge's padding, with their gaps. */
-const TITLE_MARGIN = 112;
+const TITLE_MARGIN = 118;
 const TITLE_LETTER_WIDTH = 7.8;
 
 interface DeckRowLayout {

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {WinRecord} from '~/api/schema';
 import {formatPercent} from '~/domain/format';
+import {useIsNarrowScreen} from '~/hooks/useIsNarrowScreen';
 import {getWinRateColor, MIN_TOUCH_SIZE, spacing} from '~/theme';
 import {CardTile} from '../cards/cardTile';
 import {AppText} from '../ui/appText';
@@ -32,6 +33,7 @@ export function MatchupRow({
   averageWinRate,
   onPress,
 }: MatchupRowProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const content = (
     <>
       <View aria-hidden>
@@ -41,19 +43,21 @@ export function MatchupRow({
         title={title}
         battles={battles}
         isLowData={isLowData}
-        style={styles.label}
+        style={isNarrow ? styles.fill : styles.label}
       />
-      <WinRateBar
-        winRate={winRate}
-        averageWinRate={averageWinRate}
-        style={[styles.bar, isLowData && styles.dimmed]}
-      />
-      <AppText
-        variant="label"
-        color={getWinRateColor(winRate, averageWinRate)}
-        style={styles.figure}>
-        {formatPercent(winRate)}
-      </AppText>
+      <View style={isNarrow ? styles.stackedFigures : styles.figures}>
+        <WinRateBar
+          winRate={winRate}
+          averageWinRate={averageWinRate}
+          style={[!isNarrow && styles.fill, isLowData && styles.dimmed]}
+        />
+        <AppText
+          variant="label"
+          color={getWinRateColor(winRate, averageWinRate)}
+          style={styles.figure}>
+          {formatPercent(winRate)}
+        </AppText>
+      </View>
     </>
   );
   return onPress ? (
@@ -79,7 +83,14 @@ const styles = StyleSheet.create({
     marginVertical: -2,
   },
   label: {width: '43%'},
-  bar: {flex: 1},
+  fill: {flex: 1},
+  figures: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  stackedFigures: {width: 76, flexDirection: 'column-reverse', gap: spacing.xs},
   dimmed: {opacity: 0.5},
   figure: {minWidth: 46, textAlign: 'right'},
 });

@@ -28,7 +28,7 @@ export function WinRateChange({change}: WinRateChangeProps): ReactElement {
     <Row accessible aria-label={describeWinRateChange(change)} gap="xs">
       <Icon size={15} color={colors[color]} strokeWidth={2.6} />
       <AppText
-        variant="caption"
+        variant="label"
         color={color}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {formatSigned(change * 100)}

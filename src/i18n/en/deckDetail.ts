@@ -60,9 +60,8 @@ export const deckDetail = {
   },
   hardest: {
     title: 'Hardest cards to face',
-    info: 'How many points of win rate this deck loses when the opponent has the card, with card levels taken out. The battle count is how often the card met each of this deck’s cards, on average.',
+    info: 'How many points of win rate this deck loses when the opponent has the card, with card levels taken out. The number beside the swords is in how many battles the card met each of this deck’s cards, on average.',
     points: '{{points}} pts',
-    battles: '{{battles}} battles',
     lowData: 'It takes more battles to tell real counters from luck.',
     empty: 'No single card stands out against this deck.',
   },

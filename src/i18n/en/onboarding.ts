@@ -4,8 +4,8 @@ export const onboarding = {
   browseFirst: 'Browse decks first',
   tag: {
     label: 'Your player tag',
-    hint: 'In the game, tap your name, then the tag under it.',
-    placeholder: '#2PYLQ08G',
+    hint: 'In the game, tap your name, then your tag.',
+    placeholder: 'e.g. #2PYLQ08G',
     paste: 'Paste',
     emptyClipboard: 'Nothing to paste. Copy the tag in the game first.',
     problems: {
