@@ -9,6 +9,7 @@ import {
   getRows,
   pressButton,
   selectSegment,
+  waitForRequests,
 } from './deckScreen';
 
 describe('Decks', () => {
@@ -60,6 +61,14 @@ describe('Decks', () => {
     expect(await screen.findByText('−1.2')).toBeTruthy();
   });
 
+  it('flags a listed deck with few battles', async () => {
+    const items = [{...SAMPLE_META_DECKS[0], battles: 199}];
+
+    await renderApp({server: createServerWithList({items})});
+
+    expect(await screen.findByText('Low data')).toBeTruthy();
+  });
+
   it('marks the deck that the linked player plays', async () => {
     await renderApp({playerTag: '#2PP'});
 
@@ -73,6 +82,7 @@ describe('Decks', () => {
     selectSegment('Classic');
 
     await pressButton('Map');
+    await waitForRequests();
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'ArchetypeMap',
@@ -92,6 +102,7 @@ describe('house banner', () => {
     await renderApp({server: createServerWithList({items})});
 
     await pressButton(/Deckhand Pro/);
+    await waitForRequests();
 
     expect(navigationRef.getCurrentRoute().name).toBe('Paywall');
   });

@@ -1,6 +1,22 @@
-import type {ArchetypeMatchup, DeckSubstitute} from '~/api/schema';
+import type {
+  ArchetypeMatchup,
+  DeckSubstitute,
+  MetaDeckDetail,
+} from '~/api/schema';
 
 const MATCHUPS_PER_END = 3;
+const LOW_DATA_BATTLES = 200;
+
+/** True for a listed deck only on a server whose `META_MIN_BATTLES` is under the threshold. */
+export function hasFewBattles(record: {battles: number} | null): boolean {
+  return (record?.battles ?? 0) < LOW_DATA_BATTLES;
+}
+
+export function isLowDataDeck(
+  detail: Pick<MetaDeckDetail, 'isThinData' | 'record'>,
+): boolean {
+  return detail.isThinData || hasFewBattles(detail.record);
+}
 
 /** The three best and three worst of `matchups`, which is best first. Low data only fills gaps. */
 export function selectKeyMatchups(

@@ -9,8 +9,9 @@ import {colors, fonts, getDisplayTextStyle, radii} from '~/theme';
 const MAX_NAME_SIZE = 13;
 const NAME_SIZE_RATIO = 0.18;
 const MIN_ONE_LINE_SIZE = 9.5;
+const MAX_TWO_LINE_SIZE = 10.5;
 const NAME_WIDTH_RATIO = 0.88;
-const MEAN_LETTER_WIDTH_EM = 0.54;
+const MEAN_LETTER_WIDTH_EM = 0.56;
 const MAX_DROP_WIDTH = 22;
 
 interface CardNameProps {
@@ -38,10 +39,13 @@ function getNameSize(name: string, tileWidth: number): number {
       tileWidth * NAME_SIZE_RATIO,
       (tileWidth * NAME_WIDTH_RATIO) / (letterCount * MEAN_LETTER_WIDTH_EM),
     );
+  const longestWordLength = Math.max(
+    ...name.split(' ').map(word => word.length),
+  );
   const oneLineSize = fitLetters(name.length);
   return oneLineSize >= MIN_ONE_LINE_SIZE
     ? oneLineSize
-    : fitLetters(Math.max(...name.split(' ').map(word => word.length)));
+    : Math.min(MAX_TWO_LINE_SIZE, fitLetters(longestWordLength));
 }
 
 interface ElixirDropProps {

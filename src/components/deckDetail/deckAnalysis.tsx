@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MetaDeckDetail} from '~/api/schema';
+import {isLowDataDeck} from '~/domain/deckDetail';
 import type {DeckOwnership} from '~/domain/deckOwnership';
 import {formatPercent, joinDetails} from '~/domain/format';
 import {formatPeriod} from '~/domain/metaLabels';
@@ -35,7 +36,7 @@ export function DeckAnalysis({
         isSampleData={detail.isSampleData}
         query={query}
       />
-      {detail.isThinData && (
+      {isLowDataDeck(detail) && (
         <Banner
           tone="notice"
           title={t('decks.detail.thin.title', {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardCatalog} from '~/api/cards';
 import {type Deck, getCardIds} from '~/domain/deck';
+import {isLowDataDeck} from '~/domain/deckDetail';
 import {calculateAverageElixir, calculateCycleCost} from '~/domain/elixir';
 import {
   formatCompactCount,
@@ -37,7 +38,7 @@ export function DeckStatTiles({
       <StatTile
         value={formatPercent(winRate)}
         color={
-          figures?.isThinData
+          figures && isLowDataDeck(figures)
             ? 'textSecondary'
             : getWinRateColor(winRate, figures?.averageWinRate)
         }

@@ -10,6 +10,9 @@ import {AppText} from '../ui/appText';
 import {Row} from '../ui/row';
 import {Skeleton, SkeletonGroup} from '../ui/skeleton';
 
+/** From this distance between the shrunk and the observed win rate, the shrunk one is named. */
+const MIN_NOTED_ADJUSTMENT = 0.01;
+
 interface LevelEstimateProps {
   detail: MetaDeckDetail;
   meanLevel: number;
@@ -41,6 +44,9 @@ export function LevelEstimate({
     );
   }
   const level = formatDecimal(meanLevel);
+  const isBaseAdjusted =
+    Math.abs(estimate.baseWinRate - (detail.record?.winRate ?? 0)) >=
+    MIN_NOTED_ADJUSTMENT;
   return (
     <Row accessible gap="md">
       <AppText
@@ -64,6 +70,13 @@ export function LevelEstimate({
                 opponentLevel: formatDecimal(estimate.opponentLevel),
               })}
         </AppText>
+        {isBaseAdjusted && (
+          <AppText variant="caption">
+            {t('decks.detail.levels.base', {
+              winRate: formatPercent(estimate.baseWinRate),
+            })}
+          </AppText>
+        )}
       </View>
     </Row>
   );

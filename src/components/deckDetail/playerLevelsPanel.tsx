@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useCardCatalog} from '~/api/cards';
 import {usePlayerProfile} from '~/api/players';
 import type {MetaDeckDetail} from '~/api/schema';
+import {isLowDataDeck} from '~/domain/deckDetail';
 import type {DeckOwnership} from '~/domain/deckOwnership';
 import {getErrorMessage} from '~/i18n/getErrorMessage';
 import {useAppNavigation} from '~/navigation/navigationHooks';
@@ -66,7 +67,7 @@ export function PlayerLevelsPanel({
   return (
     <Panel
       title={t('decks.detail.levels.title')}
-      caption={detail.isThinData ? t('common.lowData') : undefined}
+      caption={isLowDataDeck(detail) ? t('common.lowData') : undefined}
       info={t('decks.detail.levels.info')}>
       {renderEstimate()}
       {ownership && <CollectionGaps ownership={ownership} />}

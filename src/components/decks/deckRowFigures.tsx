@@ -3,6 +3,7 @@ import Swords from 'lucide-react-native/icons/swords';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {MetaDeck} from '~/api/schema';
+import {hasFewBattles} from '~/domain/deckDetail';
 import {formatCount, formatDecimal, formatPercent} from '~/domain/format';
 import {i18n} from '~/i18n/i18n';
 import {colors, getWinRateColor, MAX_CONTROL_FONT_SCALE} from '~/theme';
@@ -24,18 +25,22 @@ export function DeckRowFigures({
   deck,
   averageWinRate,
 }: DeckRowFiguresProps): ReactElement {
+  const isLowData = hasFewBattles(deck);
   return (
     <>
       <View>
         <AppText
-          testID="deckWinRate"
           variant="figureLarge"
           color={getWinRateColor(deck.winRate, averageWinRate)}
           {...TEXT_PROPS}>
           {formatPercent(deck.winRate)}
         </AppText>
-        <AppText variant="caption" style={styles.caption} {...TEXT_PROPS}>
-          {i18n.t('common.winRate')}
+        <AppText
+          variant="caption"
+          color={isLowData ? 'gold' : undefined}
+          style={styles.caption}
+          {...TEXT_PROPS}>
+          {i18n.t(isLowData ? 'common.lowData' : 'common.winRate')}
         </AppText>
       </View>
       <View style={styles.details}>

@@ -32,6 +32,7 @@ export const deckDetail = {
     info: 'The deck’s win rate, pulled toward the average when it has few battles, then moved by the gap between your card levels and those of opponents at your trophies.\n\nA card you don’t have counts at the average level of the rest. Evolutions, heroes and your own skill aren’t counted.',
     noTag: 'See your card levels and the win rate to expect.',
     effect: '{{points}} points from levels',
+    base: 'Starts from {{winRate}}, allowing for luck',
     own: 'Your cards average level {{level}}',
     versus: 'You average {{level}}, opponents {{opponentLevel}}',
     classic: 'Every card is level 11 in Classic, so levels make no difference.',
