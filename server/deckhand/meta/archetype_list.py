@@ -11,7 +11,6 @@ from deckhand.meta.win_rates import WIN, count_decided, describe_record, is_low_
 
 
 def build_archetype_list(snapshot: MetaSnapshot, mode: MetaMode) -> ArchetypeList:
-    context = snapshot.get_context(mode)
     statistics = snapshot.modes[mode].archetypes
     outcomes = statistics.matchup_outcomes.sum(axis=1)
     battles = outcomes.sum(axis=1)
@@ -21,7 +20,7 @@ def build_archetype_list(snapshot: MetaSnapshot, mode: MetaMode) -> ArchetypeLis
             archetype=ARCHETYPES[index].name,
             family=ARCHETYPES[index].family,
             card_id=ARCHETYPES[index].card_id,
-            usage=battles[index] / context.battle_count,
+            usage=battles[index] / battles.sum(),
             avg_elixir=round(statistics.elixir_totals[index] / battles[index] / DECK_SIZE, 2),
             three_crown_rate=statistics.three_crown_wins[index] / max(outcomes[index, WIN], 1),
             is_low_data=is_low_data(outcomes[index]),
@@ -29,4 +28,4 @@ def build_archetype_list(snapshot: MetaSnapshot, mode: MetaMode) -> ArchetypeLis
         for index in np.argsort(-battles, kind="stable")
         if count_decided(outcomes[index]) > 0
     ]
-    return ArchetypeList(**dict(context), items=items)
+    return ArchetypeList(**dict(snapshot.get_context(mode)), items=items)

@@ -44,9 +44,10 @@ def run_refresh(
     except RefreshError as error:
         exit_with_error(str(error))
     typer.echo(f"Published the meta of {snapshot.period_start} to {snapshot.period_end}.")
-    for mode, statistics in snapshot.modes.items():
+    for mode in snapshot.modes:
+        deck_list = snapshot.get_deck_list(mode)
         typer.echo(
-            f"  {mode}: {statistics.battle_count:,} battles, "
-            f"{len(snapshot.get_deck_list(mode).items):,} decks with "
+            f"  {mode}: {deck_list.battle_count:,} battles, "
+            f"{len(deck_list.items):,} decks with "
             f"{snapshot.min_battles:,} or more"
         )

@@ -58,7 +58,7 @@ def build_deck_lists(
     def build_list(band: TrophyBand | None) -> MetaDeckList:
         totals = select_band(statistics.totals.band_outcomes, band)
         band_context = dict(context) | {
-            "battle_count": int(totals.sum()),
+            "battle_count": int(totals.sum()) if band else context.battle_count,
             "average_win_rate": calculate_average_win_rate(totals),
         }
         return MetaDeckList(

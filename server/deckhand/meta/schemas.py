@@ -22,7 +22,7 @@ class MetaContext(ApiModel):
     period_end: date
     updated_at: datetime
     is_sample_data: bool
-    battle_count: int = Field(description="Battles of all decks in the period.")
+    battle_count: int = Field(description="Distinct battles in the period.")
     average_win_rate: float = Field(description="The reference for 'above average'.")
 
 

@@ -1,5 +1,6 @@
 """Everything that one refresh computed. Requests read a snapshot and never the battles."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -49,13 +50,15 @@ class MetaSnapshot:
         }
 
     def get_context(self, mode: MetaMode) -> MetaContext:
+        # Outside ladder, each battle is counted for both of its decks.
+        sides_per_battle = 1 if mode == MetaMode.LADDER else 2
         return MetaContext(
             mode=mode,
             period_start=self.period_start,
             period_end=self.period_end,
             updated_at=self.created_at,
             is_sample_data=self.is_sample_data,
-            battle_count=self.modes[mode].battle_count,
+            battle_count=math.ceil(self.modes[mode].battle_count / sides_per_battle),
             average_win_rate=self.modes[mode].average_win_rate,
         )
 

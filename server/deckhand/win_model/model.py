@@ -16,8 +16,10 @@ FloatArray = NDArray[np.float64]
 MAX_LEVEL_GAP = 3.0
 MAX_COUNTERS = 5
 MIN_COUNTER_BATTLES = 200
-MIN_COUNTER_EFFECT = 0.03
-MIN_COUNTER_STANDARD_ERRORS = 2
+# Cards that are played together share their terms, so a term is noisier than its battle count
+# suggests. At 0.03 and 2, most counters found in simulated battles were not planted ones.
+MIN_COUNTER_EFFECT = 0.05
+MIN_COUNTER_STANDARD_ERRORS = 4
 # With fewer training battles the card-against-card terms are mostly noise.
 MIN_COUNTER_TRAINING_BATTLES = 30_000
 

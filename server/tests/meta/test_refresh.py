@@ -43,6 +43,14 @@ async def test_only_ladder_omits_the_opponents_side(resources, session, mode, ex
     assert {deck.name: deck.win_rate for deck in decks} == expected
 
 
+async def test_ranked_battle_counts_once_and_its_decks_share_the_usage(resources, session):
+    await store_battles(session, [make_battle(kind="ranked")])
+
+    deck_list = (await run_refresh(resources)).get_deck_list(MetaMode.RANKED)
+
+    assert (deck_list.battle_count, [deck.usage for deck in deck_list.items]) == (1, [0.5, 0.5])
+
+
 async def test_period_ends_on_the_day_of_the_newest_battle(resources, session):
     await store_battles(session, [make_battle()])
 

@@ -29,6 +29,7 @@ class ModeStatistics:
 
     @property
     def battle_count(self) -> int:
+        """The sum of all decks' battles: the denominator of usage."""
         return int(self.totals.band_outcomes.sum())
 
     @property
