@@ -30,5 +30,6 @@ test('trainer, practice round and result', async ({page}) => {
   }
   await skipSeconds(page, 6);
   await page.getByRole('slider', {name: 'Timeline'}).click();
+  await skipSeconds(page, 1);
   await captureScreen(page, 'trainer-result');
 });

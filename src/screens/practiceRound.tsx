@@ -89,6 +89,7 @@ export function PracticeRoundScreen(): ReactElement {
       <Dialog
         isVisible={!clock.isRunning && !isOver}
         title={t('trainer.round.paused')}
+        message={t('trainer.round.pausedMessage')}
         onClose={resumeRound}
         actions={
           <>

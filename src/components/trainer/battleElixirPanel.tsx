@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Battle} from '~/api/schema';
-import {formatDecimal, joinDetails} from '~/domain/format';
+import {formatDecimal} from '~/domain/format';
 import {spacing} from '~/theme';
 import {AppText} from '../ui/appText';
 import {Panel} from '../ui/panel';
@@ -20,12 +20,12 @@ export function BattleElixirPanel({
   const {t} = useTranslation();
   const {elixirScore, leakSeconds, oppLeakSeconds} = battle.insight;
   const describeLeak = (label: string, seconds: number | null): string =>
-    joinDetails(
+    [
       label,
       seconds === null
         ? t('common.notAvailable')
         : t('trainer.battle.aboutSeconds', {seconds: Math.round(seconds)}),
-    );
+    ].join('\n');
 
   return (
     <Panel title={t('trainer.battle.title')} info={t('trainer.battle.info')}>

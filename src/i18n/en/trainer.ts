@@ -33,6 +33,7 @@ export const trainer = {
     title: 'Practice',
     pause: 'Pause',
     paused: 'Paused',
+    pausedMessage: 'The clock is stopped. A round you quit gets no score.',
     resume: 'Resume',
     quit: 'Quit',
     timeLeft: 'Time left',
