@@ -4,7 +4,8 @@ import math
 import time
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from limits import RateLimitItem
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
@@ -43,13 +44,13 @@ async def enforce_rate_limit(
     )
 
 
-async def get_client_address(request: Request, resources: AppResources) -> str:
+async def get_client_address(connection: HTTPConnection, resources: AppResources) -> str:
     # uvicorn accepts `X-Forwarded-For` from loopback peers by default. Without a configured proxy
     # all such requests share one address, so the header cannot be used to evade a limit.
-    is_forwarded = "x-forwarded-for" in request.headers
-    if request.client is None or (is_forwarded and not resources.settings.forwarded_allow_ips):
+    is_forwarded = "x-forwarded-for" in connection.headers
+    if connection.client is None or (is_forwarded and not resources.settings.forwarded_allow_ips):
         return LOOPBACK_ADDRESS
-    return request.client.host
+    return connection.client.host
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]
