@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   panel: {borderColor: colors.gold},
   texts: {flex: 1},
   label: {justifyContent: 'center'},
-  example: {gap: spacing.md, opacity: 0.6, pointerEvents: 'none'},
+  example: {gap: spacing.md, opacity: 0.8, pointerEvents: 'none'},
 });
