@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import type {MetaDeckList} from '~/api/schema';
 import {
   getDeckRows,
+  getTopDeckRow,
   openMostPlayedDeck,
   pressButton,
   submitTag,
@@ -12,7 +13,7 @@ import {SAMPLE_PLAYERS} from './support/samplePlayers';
 const player = SAMPLE_PLAYERS.ranked;
 
 function getOpenedUrls(page: Page): Promise<string[]> {
-  return page.evaluate(() => window.preview.openedUrls);
+  return page.evaluate('window.preview.openedUrls');
 }
 
 test('a new player links a tag and copies the best ranked deck', async ({
@@ -28,9 +29,9 @@ test('a new player links a tag and copies the best ranked deck', async ({
   await expect(page.getByText(player.name)).toBeVisible();
   await pressButton(page, 'That’s me');
   await page.getByRole('radio', {name: 'Ranked'}).click();
-  await page.evaluate(() => (window.preview.isGameInstalled = true));
+  await page.evaluate('window.preview.isGameInstalled = true');
 
-  await expect(getDeckRows(page).first()).toContainText(name);
+  await expect(getTopDeckRow(page)).toContainText(name);
   await pressButton(page, `Copy ${name} to the game`);
 
   const cardIds = deck.cards.map(card => card.cardId).join(';');
@@ -55,7 +56,7 @@ test('filters and cached decks outlast a restart without the server', async ({
   await page.reload();
 
   await expect(page.getByText('With P.E.K.K.A')).toBeVisible();
-  await expect(getDeckRows(page).first()).toContainText('P.E.K.K.A');
+  await expect(getTopDeckRow(page)).toContainText('P.E.K.K.A');
 });
 
 test('a deck’s detail leads to a copyable substitute', async ({page}) => {
@@ -69,7 +70,7 @@ test('a deck’s detail leads to a copyable substitute', async ({page}) => {
   await pressButton(page, /^Copy with /);
 
   await expect(page.getByText('Deck link copied')).toBeVisible();
-  expect(await page.evaluate(() => window.preview.clipboardText)).toMatch(
+  expect(await page.evaluate('window.preview.clipboardText')).toMatch(
     /copyDeck\?deck=(\d{8};){7}\d{8}&slots=/,
   );
 });

@@ -5,6 +5,11 @@ export function getDeckRows(page: Page): Locator {
   return page.getByTestId('deckRow');
 }
 
+/** FlashList positions recycled cells without reordering them, so the row is found by its rank. */
+export function getTopDeckRow(page: Page): Locator {
+  return getDeckRows(page).filter({hasText: /^1\D/});
+}
+
 export async function pressButton(
   page: Page,
   name: string | RegExp,
@@ -16,10 +21,8 @@ export async function pressButton(
 export async function openMostPlayedDeck(page: Page): Promise<void> {
   await expect(getDeckRows(page).first()).toBeVisible();
   await pressButton(page, 'Battles');
-  await getDeckRows(page)
+  await getTopDeckRow(page)
     .getByRole('button', {name: /win rate/})
-    .filter({hasText: /^1\D/})
-    .first()
     .click();
 }
 

@@ -1,5 +1,3 @@
-import {SAMPLE_META_DECKS} from '../../dev/fakeServer/metaRoutes';
-import {getSampleCardIds} from '../../dev/fakeServer/sampleDecks';
 import {
   EMPTY_DECK_FILTER,
   filterDecks,
@@ -7,28 +5,37 @@ import {
   toggleCardRule,
 } from './deckList';
 
+const DECKS = [
+  ['Hog 2.6', 'Hog Cycle', [1, 2, 3]],
+  ['Log Bait', 'Bait', [2, 4, 5]],
+  ['Golem', 'Golem', [6, 7, 8]],
+  ['X-Bow', 'Siege', [1, 2, 9]],
+].map(([name, archetype, cardIds]) => ({
+  name,
+  archetype,
+  deck: {cards: cardIds.map(cardId => ({cardId}))},
+}));
+
 const findNames = filter =>
-  filterDecks(SAMPLE_META_DECKS, {...EMPTY_DECK_FILTER, ...filter}).map(
-    deck => deck.name,
-  );
+  filterDecks(DECKS, {...EMPTY_DECK_FILTER, ...filter}).map(deck => deck.name);
 
 describe('filterDecks', () => {
   it('requires every included card', () => {
-    const includedCardIds = getSampleCardIds('Fireball, The Log');
+    const includedCardIds = [1, 2];
 
-    expect(findNames({includedCardIds})).toEqual(['Hog 2.6', 'X-Bow 3.0']);
+    expect(findNames({includedCardIds})).toEqual(['Hog 2.6', 'X-Bow']);
   });
 
   it('drops a deck with any excluded card', () => {
-    const excludedCardIds = getSampleCardIds('Skeletons, Golem');
+    const excludedCardIds = [1, 6];
 
     expect(findNames({excludedCardIds})).toEqual(['Log Bait']);
   });
 
   it('accepts any of the chosen archetypes', () => {
-    expect(findNames({archetypes: ['Golem', 'Log Bait']})).toEqual([
+    expect(findNames({archetypes: ['Golem', 'Bait']})).toEqual([
       'Log Bait',
-      'Golem Night Witch',
+      'Golem',
     ]);
   });
 });

@@ -1,35 +1,30 @@
-import {bundledCatalog} from '~/assets/bundledCatalog';
-import {getSampleCardIds} from '../../dev/fakeServer/sampleDecks';
 import {calculateAverageElixir, calculateCycleCost} from './elixir';
 
-const HOG_CYCLE_BASE =
-  'Musketeer, Ice Golem, Skeletons, Hog Rider, Cannon, Ice Spirit, Fireball';
+const MIRROR_ID = 0;
 
-const getAverage = names =>
-  calculateAverageElixir(getSampleCardIds(names), bundledCatalog);
+// Each card's id is its cost.
+const catalog = {getCard: id => ({elixir: id === MIRROR_ID ? null : id})};
 
 describe('calculateAverageElixir', () => {
   it('divides the total cost by eight', () => {
-    expect(getAverage(`${HOG_CYCLE_BASE}, The Log`)).toBe(2.6);
+    expect(calculateAverageElixir([4, 2, 1, 4, 3, 1, 4, 2], catalog)).toBe(2.6);
   });
 
   it('rounds 3.25 up to 3.3', () => {
-    expect(getAverage(`${HOG_CYCLE_BASE}, P.E.K.K.A`)).toBe(3.3);
+    expect(calculateAverageElixir([4, 2, 1, 4, 3, 1, 4, 7], catalog)).toBe(3.3);
   });
 
   it('counts Mirror as 1.5', () => {
-    expect(getAverage('Mirror')).toBe(1.5);
+    expect(calculateAverageElixir([MIRROR_ID], catalog)).toBe(1.5);
   });
 
   it('is 0 without cards', () => {
-    expect(calculateAverageElixir([], bundledCatalog)).toBe(0);
+    expect(calculateAverageElixir([], catalog)).toBe(0);
   });
 });
 
 describe('calculateCycleCost', () => {
   it('adds the four cheapest cards', () => {
-    const cardIds = getSampleCardIds(`${HOG_CYCLE_BASE}, The Log`);
-
-    expect(calculateCycleCost(cardIds, bundledCatalog)).toBe(6);
+    expect(calculateCycleCost([4, 2, 1, 4, 3, 1, 4, 2], catalog)).toBe(6);
   });
 });

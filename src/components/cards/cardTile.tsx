@@ -42,7 +42,9 @@ interface CardTileProps extends CardTileState {
   onLongPress?(): void;
 }
 
-export const CardTile = memo(function CardTile({
+export const CardTile = memo(CardTileView);
+
+function CardTileView({
   cardId,
   width,
   isFlexible = false,
@@ -117,7 +119,7 @@ export const CardTile = memo(function CardTile({
       {content}
     </View>
   );
-});
+}
 
 function getMarkKind(state: CardTileState): CardMarkKind | null {
   if (state.hasConflict) {

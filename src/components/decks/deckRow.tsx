@@ -29,7 +29,9 @@ interface DeckRowProps {
   onCopy(deck: MetaDeck): void;
 }
 
-export const DeckRow = memo(function DeckRow({
+export const DeckRow = memo(DeckRowView);
+
+function DeckRowView({
   deck,
   averageWinRate,
   rank,
@@ -94,7 +96,7 @@ export const DeckRow = memo(function DeckRow({
       />
     </View>
   );
-});
+}
 
 function describeDeck(deck: MetaDeck, catalog: CardCatalog): string {
   return [
