@@ -49,10 +49,10 @@ describe('editing a draft', () => {
     await renderApp({route});
 
     await pressButton('Clear deck');
-    expect(screen.getByText('0 of 8 cards')).toBeTruthy();
+    expect(screen.getByText(/^0 of 8/)).toBeTruthy();
     await pressButton('Undo last change');
 
-    expect(screen.getByText('2 of 8 cards')).toBeTruthy();
+    expect(screen.getByText(/^2 of 8/)).toBeTruthy();
   });
 
   it('swaps a dragged card with the card that it is dropped on', async () => {

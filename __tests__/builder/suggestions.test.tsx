@@ -121,7 +121,7 @@ describe('Fill', () => {
     await act(async () => sendReply(createFilledDeck([])));
     await screen.findByRole('button', {name: 'Fill', busy: false});
 
-    expect(screen.getByText('0 of 8 cards')).toBeTruthy();
+    expect(screen.getByText(/^0 of 8/)).toBeTruthy();
   });
 
   it('names the cause of a failure', async () => {
@@ -162,7 +162,7 @@ describe('My collection', () => {
     const {server} = await renderAppAs('pro', {route, playerTag: '#2PP'});
 
     await pressToggle();
-    await screen.findAllByText(/Level 14.*\+1\.2/);
+    await screen.findAllByText(/Lv 14.*\+1\.2/);
     await pressButton('Fill');
     await screen.findByText('8 of 8 cards');
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {bundledCatalog} from '~/assets/bundledCatalog';
 import {createDraft} from '~/domain/deckDraft';
 import {useBuilderStore} from '~/store/builderStore';
@@ -19,5 +19,5 @@ export function getDraftNames() {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }

@@ -41,6 +41,10 @@ type RoleProblem = keyof typeof ROLE_RULES;
 export type DeckProblem =
   RoleProblem | 'tooManyChampions' | 'misplacedChampion';
 
+export function isRoleProblem(problem: DeckProblem): problem is RoleProblem {
+  return problem in ROLE_RULES;
+}
+
 export function findDeckProblems(
   slots: Slots,
   catalog: CardCatalog,
@@ -109,7 +113,7 @@ export function selectCardToAdd(
   isRanked: boolean,
   catalog: CardCatalog,
 ): number | undefined {
-  const rule = problem === 'tooManyChampions' ? null : ROLE_RULES[problem];
+  const rule = isRoleProblem(problem) ? ROLE_RULES[problem] : null;
   const fixIds = candidateIds.filter(
     cardId =>
       !isChampion(cardId, catalog.getCard) &&

@@ -9,6 +9,7 @@ import {Panel} from '~/components/ui/panel';
 import {Skeleton} from '~/components/ui/skeleton';
 import {
   findMisplacedChampion,
+  isRoleProblem,
   selectCardToAdd,
   selectCardToReplace,
   type DeckProblem,
@@ -58,8 +59,11 @@ export function DeckCheckPanel({
       const description = t('builder.check.moveFix', {name: getName(cardId)});
       return {cardId, description, apply: editor.arrangeSlots};
     }
+    // The replacement of a third champion also supplies a missing role, if there is one.
     const cardId = selectCardToAdd(
-      problem,
+      problem === 'tooManyChampions'
+        ? (problems.find(isRoleProblem) ?? problem)
+        : problem,
       candidateIds,
       ranking.isSuccess,
       catalog,

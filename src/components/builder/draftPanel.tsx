@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useCardCatalog} from '~/api/cards';
 import type {PartialDeck} from '~/api/suggestions';
 import {AppText} from '~/components/ui/appText';
@@ -10,12 +10,11 @@ import {Row} from '~/components/ui/row';
 import {DECK_SIZE} from '~/domain/deck';
 import {getDraftDeck, type DeckDraft} from '~/domain/deckDraft';
 import {arrangeDeck, findDeckViolation} from '~/domain/deckSlots';
-import {calculateAverageElixir} from '~/domain/elixir';
-import {formatDecimal} from '~/domain/format';
 import {getSavedDeckName} from '~/domain/savedDeck';
 import {useCopyDeck} from '~/hooks/useCopyDeck';
 import {useSavedDecksStore} from '~/store/savedDecksStore';
 import {spacing} from '~/theme';
+import {DraftSummary} from './draftSummary';
 import {DraftToolbar} from './draftToolbar';
 import {FillButton} from './fillButton';
 import {SaveDraftButton} from './saveDraftButton';
@@ -39,12 +38,8 @@ export function DraftPanel({
     state.decks.find(({id}) => id === draft.savedDeckId),
   );
   const deck = arrangeDeck(getDraftDeck(draft), catalog.getCard);
-  const count = deck.cards.length;
-  const isFull = count === DECK_SIZE;
+  const isFull = deck.cards.length === DECK_SIZE;
   const isLegal = findDeckViolation(deck, catalog.getCard) === null;
-  const elixir = formatDecimal(
-    calculateAverageElixir(partialDeck.cardIds, catalog),
-  );
 
   return (
     <Panel style={styles.panel}>
@@ -55,18 +50,7 @@ export function DraftPanel({
       )}
       <SlotGrid slots={draft.slots} onPressEmptySlot={onPressEmptySlot} />
       <Row gap="xs">
-        <View accessible aria-live="polite" style={styles.summary}>
-          <AppText variant="label">
-            {t('builder.cardCount', {count, total: DECK_SIZE})}
-          </AppText>
-          <AppText variant="caption">
-            {count === 0
-              ? t('builder.emptyHint')
-              : t(isFull ? 'builder.averageElixir' : 'builder.elixirSoFar', {
-                  elixir,
-                })}
-          </AppText>
-        </View>
+        <DraftSummary cardIds={partialDeck.cardIds} />
         <SaveDraftButton
           deck={deck}
           editedDeck={editedDeck}
@@ -87,5 +71,4 @@ export function DraftPanel({
 
 const styles = StyleSheet.create({
   panel: {gap: spacing.sm},
-  summary: {flex: 1},
 });

@@ -11,7 +11,12 @@ import {IconButton} from '~/components/ui/iconButton';
 import {Panel} from '~/components/ui/panel';
 import {Row} from '~/components/ui/row';
 import type {DeckCard} from '~/domain/deck';
-import {formatDecimal, formatPercent, formatSigned} from '~/domain/format';
+import {
+  formatCompactCount,
+  formatDecimal,
+  formatPercent,
+  formatSigned,
+} from '~/domain/format';
 import {getWinRateColor, spacing} from '~/theme';
 
 interface SuggestionRowProps {
@@ -31,13 +36,16 @@ export function SuggestionRow({
   const {t} = useTranslation();
   const {name} = useCardCatalog().getCard(card.cardId);
   const {winRate, isLowData, collectionFit} = suggestion;
-  const battles = t('common.battleCount', {count: suggestion.battles});
+  const battles = t('builder.suggestions.battles', {
+    count: suggestion.battles,
+    battles: formatCompactCount(suggestion.battles),
+  });
 
   return (
     <Panel testID="suggestion" style={styles.panel}>
       <Row>
         <Row accessible style={styles.fill}>
-          <CardTile {...card} width={40} />
+          <CardTile {...card} width={38} />
           <View style={styles.fill}>
             <Row gap="xs" isWrapping>
               <AppText variant="heading" style={styles.name}>
@@ -53,7 +61,7 @@ export function SuggestionRow({
                   cost: suggestion.elixir ?? '?',
                 })}
               </AppText>
-              {` · ${t('builder.suggestions.average', {elixir: formatDecimal(suggestion.avgElixir)})}`}
+              {` · ${t('builder.shortAverageElixir', {elixir: formatDecimal(suggestion.avgElixir)})}`}
             </AppText>
             {collectionFit && (
               <AppText

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -12,7 +13,7 @@ import {Panel} from '~/components/ui/panel';
 import {ScalePressable} from '~/components/ui/scalePressable';
 import {Sheet} from '~/components/ui/sheet';
 import {DEFAULT_TOWER_TROOP_ID} from '~/domain/deckLink';
-import {MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '~/theme';
+import {colors, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '~/theme';
 
 interface TowerTroopButtonProps {
   /** Null stands for the one that the linked player has equipped. */
@@ -70,12 +71,14 @@ export function TowerTroopButton({
               subtitle={describeOwnership(troop.id)}
               leading={<CardTile cardId={troop.id} width={40} />}
               trailing={
-                troop.id === selectedTroop.id && (
+                troop.id === selectedTroop.id ? (
                   <Badge
                     tone="gold"
                     icon={Check}
                     label={t('builder.towerTroop.selected')}
                   />
+                ) : (
+                  <Circle size={20} color={colors.textSecondary} />
                 )
               }
               onPress={() => {

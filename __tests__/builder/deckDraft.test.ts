@@ -1,7 +1,12 @@
 import {bundledCatalog} from '~/assets/bundledCatalog';
 import {createSampleDeck} from '../../dev/fakeServer/sampleDecks';
-import {addCard, createDraft, equipFormsBySlot, swapSlots} from './deckDraft';
-import {createDeckCard, getCardForm} from './deckSlots';
+import {
+  addCard,
+  createDraft,
+  equipFormsBySlot,
+  swapSlots,
+} from '~/domain/deckDraft';
+import {createDeckCard, getCardForm} from '~/domain/deckSlots';
 
 const {getCard} = bundledCatalog;
 

@@ -8,8 +8,8 @@ import {
   findDeckProblems,
   selectCardToAdd,
   selectCardToReplace,
-} from './deckCheck';
-import {createDraft} from './deckDraft';
+} from '~/domain/deckCheck';
+import {createDraft} from '~/domain/deckDraft';
 
 const createSlots = names => createDraft(createSampleDeck(names)).slots;
 const getName = cardId => catalog.getCard(cardId).name;
