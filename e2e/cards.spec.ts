@@ -39,7 +39,9 @@ function readLabels(
     labels.map(label => ({
       name: label.textContent ?? '',
       x: label.getBoundingClientRect().x,
-      isClipped: label.scrollWidth > label.clientWidth,
+      isClipped:
+        label.scrollWidth > label.clientWidth ||
+        label.scrollHeight > label.clientHeight + 4,
     })),
   );
 }
@@ -48,7 +50,7 @@ test('a player finds a card, reads a day on its chart and opens a top deck', asy
   page,
 }) => {
   await openCards(page);
-  await openCard(page, 'hog rider');
+  await openCard(page, 'Hog Rider');
   const chart = page.getByRole('slider', {name: 'Daily usage'});
   const latestReadOut = await chart.getAttribute('aria-valuetext');
 

@@ -41,7 +41,7 @@ test('card list while loading', async ({page}) => {
 
 test('card detail', async ({page}) => {
   await openCards(page);
-  await openCard(page, 'musketeer');
+  await openCard(page, 'Musketeer');
   await page.getByRole('slider').first().waitFor();
   await captureScreen(page, 'card-detail');
   await captureSection(page, 'Last 30 days', 'card-detail-charts');
@@ -54,12 +54,12 @@ test('card detail', async ({page}) => {
   await captureScreen(page, 'card-detail-error');
 });
 
-test('least played card', async ({page}) => {
+test('cards with low data', async ({page}) => {
   await openCards(page);
   await page.getByRole('button', {name: 'Usage, highest first'}).click();
   await captureScreen(page, 'cards-least-played');
-  await openCard(page, '');
-  await captureScreen(page, 'card-detail-least-played');
+  await openCard(page, 'Three Musketeers');
+  await captureScreen(page, 'card-detail-low-data');
 });
 
 test('archetype map', async ({page}) => {

@@ -8,9 +8,12 @@ export async function openCards(page: Page): Promise<void> {
   await page.getByRole('button', {name: 'Cards', exact: true}).click();
 }
 
-export async function openCard(page: Page, searchText: string): Promise<void> {
-  await page.getByLabel('Search cards').fill(searchText);
-  await page.getByTestId('usageRow').first().click();
+export async function openCard(page: Page, name: string): Promise<void> {
+  await page.getByLabel('Search cards').fill(name);
+  await page
+    .getByTestId('usageRowTitle')
+    .and(page.getByText(name, {exact: true}))
+    .click();
 }
 
 /** Returns the plot. */

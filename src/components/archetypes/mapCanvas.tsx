@@ -56,7 +56,7 @@ export function MapCanvas({
       {layout.labels.map(({name, leader: [start, end]}) => (
         <Line
           key={name}
-          p1={{x: start.x, y: start.y}}
+          p1={start}
           p2={end}
           color={colors.textSecondary}
           opacity={getOpacity(name)}
@@ -77,14 +77,14 @@ export function MapCanvas({
           <Circle
             cx={playerBubble.x}
             cy={playerBubble.y}
-            r={playerBubble.radius + 4}
+            r={playerBubble.radius + 1.5}
             color={colors.outline}
-            strokeWidth={6}
+            strokeWidth={5}
           />
           <Circle
             cx={playerBubble.x}
             cy={playerBubble.y}
-            r={playerBubble.radius + 4}
+            r={playerBubble.radius + 1.5}
             color={colors.gold}
             strokeWidth={3}
           />

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '~/components/ui/appText';
+import type {MapLabel} from '~/domain/archetypeMap/labelPlacement';
 import {
   LABEL_FONT_SIZE,
-  LABEL_HEIGHT,
-  type MapLabel,
-} from '~/domain/archetypeMap/labelPlacement';
+  LABEL_LINE_HEIGHT,
+} from '~/domain/archetypeMap/labelShapes';
 import {colors, fonts, radii} from '~/theme';
 
 interface MapLabelsProps {
@@ -21,12 +21,12 @@ export function MapLabels({
 }: MapLabelsProps): ReactElement {
   return (
     <View style={styles.layer}>
-      {labels.map(({name, x, y, width}) => (
+      {labels.map(({name, lines, x, y, width}) => (
         <AppText
           key={name}
           testID="mapLabel"
           isCentered
-          numberOfLines={1}
+          numberOfLines={lines.length}
           allowFontScaling={false}
           style={[
             styles.label,
@@ -37,7 +37,7 @@ export function MapLabels({
               transform: [{translateX: x}, {translateY: y}],
             },
           ]}>
-          {name}
+          {lines.join('\n')}
         </AppText>
       ))}
     </View>
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     fontFamily: fonts.extraBold,
     fontSize: LABEL_FONT_SIZE,
-    lineHeight: LABEL_HEIGHT,
+    lineHeight: LABEL_LINE_HEIGHT,
   },
   playerLabel: {
     color: colors.textOnGold,

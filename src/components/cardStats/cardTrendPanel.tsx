@@ -49,6 +49,7 @@ export function CardTrendPanel({query}: CardTrendPanelProps): ReactElement {
               accessibilityLabel={t('cards.detail.winRateChart')}
               points={toPoints(items, 'winRate')}
               formatValue={formatPercent}
+              emptyMessage={t('cards.detail.noTrend')}
               reference={{
                 value: averageWinRate,
                 label: t('cards.detail.modeAverage'),

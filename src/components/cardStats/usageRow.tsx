@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   details: {flex: 1},
   bar: {flex: 1},
   usage: {minWidth: 90},
-  figures: {minWidth: 72, alignItems: 'flex-end', gap: 2},
+  figures: {minWidth: 76, alignItems: 'flex-end', gap: 2},
   battles: {fontSize: 11},
 });

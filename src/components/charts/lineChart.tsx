@@ -24,6 +24,8 @@ interface LineChartProps {
   /** Draws a dashed line, such as an average. */
   reference?: {value: number; label: string};
   height?: number;
+  /** Replaces the chart when no point has a value. */
+  emptyMessage?: string;
 }
 
 /** A line with labelled axes. The read-out shows the touched point, at first the latest value. */
@@ -34,6 +36,7 @@ export function LineChart({
   color = 'gold',
   reference,
   height = 132,
+  emptyMessage,
 }: LineChartProps): ReactElement {
   const {t} = useTranslation();
   const [width, handleLayout] = useMeasuredWidth(ESTIMATED_SIDE_MARGINS);
@@ -50,7 +53,7 @@ export function LineChart({
     return (
       <Inset>
         <AppText color="textSecondary" isCentered>
-          {t('common.notAvailable')}
+          {emptyMessage ?? t('common.notAvailable')}
         </AppText>
       </Inset>
     );

@@ -14,7 +14,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, gradients, spacing} from '~/theme';
+import {colors, gradients, MIN_TOUCH_SIZE, spacing} from '~/theme';
 import {GradientFill} from './gradientFill';
 import {IconButton} from './iconButton';
 import {OutlinedText} from './outlinedText';
@@ -76,7 +76,7 @@ export function ModalFrame({
         style={[
           styles.container,
           isSheet ? styles.sheetContainer : styles.dialogContainer,
-          {paddingTop: insets.top + spacing.xl},
+          {paddingTop: insets.top + MIN_TOUCH_SIZE},
         ]}>
         <Animated.View
           aria-modal

@@ -24,7 +24,7 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-export function getNearestPoint(rect: Rect, point: Point): Point {
+function getNearestPoint(rect: Rect, point: Point): Point {
   return {
     x: clamp(point.x, rect.x, rect.x + rect.width),
     y: clamp(point.y, rect.y, rect.y + rect.height),

@@ -1,28 +1,25 @@
 import {
   doesRectOverlapCircle,
   doRectsOverlap,
-  getNearestPoint,
+  getDistance,
   isRectInside,
   type Circle,
   type Point,
   type Rect,
   type Size,
 } from './geometry';
+import {listLabelShapes} from './labelShapes';
 
-export const LABEL_FONT_SIZE = 11;
-export const LABEL_HEIGHT = 15;
-
-const LABEL_PADDING = 6;
 /** Distances from the bubble's edge, tried in order. */
-const LABEL_GAPS = [2, 12, 24, 38];
-/** Below, above, right, left, then the diagonals and the angles between them. */
+const LABEL_GAPS = [3, 12, 24, 40, 58];
+/** Below, above, right, left, then the angles between them. */
 const DIRECTIONS: Point[] = [
-  90, 270, 0, 180, 45, 135, 315, 225, 20, 160, 340, 200,
+  90, 270, 0, 180, 45, 135, 315, 225, 70, 110, 290, 250, 20, 160, 340, 200,
 ].map(degrees => ({
   x: Math.cos((degrees * Math.PI) / 180),
   y: Math.sin((degrees * Math.PI) / 180),
 }));
-const LEADER_SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
+const LEADER_SAMPLE_SPACING = 6;
 
 export interface NamedCircle extends Circle {
   name: string;
@@ -30,7 +27,8 @@ export interface NamedCircle extends Circle {
 
 export interface MapLabel extends Rect {
   name: string;
-  /** From the bubble's centre to the label. */
+  lines: string[];
+  /** A line from the bubble's edge to the label. */
   leader: [Point, Point];
 }
 
@@ -40,10 +38,13 @@ export interface MapLabel extends Rect {
  */
 export function placeLabels(bubbles: NamedCircle[], bounds: Size): MapLabel[] {
   const labels: MapLabel[] = [];
+  // The bubbles, and points along the leaders drawn so far.
+  const obstacles: Circle[] = [...bubbles];
   for (const bubble of bubbles) {
-    const label = findFreeLabel(bubble, bubbles, labels, bounds);
+    const label = findFreeLabel(bubble, obstacles, labels, bounds);
     if (label) {
       labels.push(label);
+      obstacles.push(...sampleLeader(label.leader));
     }
   }
   return labels;
@@ -51,51 +52,49 @@ export function placeLabels(bubbles: NamedCircle[], bounds: Size): MapLabel[] {
 
 function findFreeLabel(
   bubble: NamedCircle,
-  bubbles: Circle[],
-  labels: MapLabel[],
+  obstacles: Circle[],
+  labels: Rect[],
   bounds: Size,
 ): MapLabel | null {
-  const width = estimateLabelWidth(bubble.name);
+  const shapes = listLabelShapes(bubble.name);
+  const isFree = (rect: Rect): boolean =>
+    isRectInside(rect, bounds) &&
+    !labels.some(label => doRectsOverlap(rect, label)) &&
+    !obstacles.some(obstacle => doesRectOverlapCircle(rect, obstacle));
+  const isLeaderFree = (leader: [Point, Point]): boolean =>
+    sampleLeader(leader).every(({x, y}) => isFree({x, y, width: 0, height: 0}));
+
   for (const gap of LABEL_GAPS) {
     for (const direction of DIRECTIONS) {
-      const rect = getLabelRect(bubble, width, gap, direction);
-      if (
-        !isRectInside(rect, bounds) ||
-        bubbles.some(other => doesRectOverlapCircle(rect, other))
-      ) {
-        continue;
-      }
-      const label: MapLabel = {
-        ...rect,
-        name: bubble.name,
-        leader: [bubble, getNearestPoint(rect, bubble)],
-      };
-      if (!labels.some(other => doLabelsCollide(label, other))) {
-        return label;
+      const anchor = getOuterPoint(bubble, direction, gap);
+      for (const {lines, width, height} of shapes) {
+        const rect = {
+          x: anchor.x + ((getSide(direction.x) - 1) * width) / 2,
+          y: anchor.y + ((getSide(direction.y) - 1) * height) / 2,
+          width,
+          height,
+        };
+        const leader: [Point, Point] = [
+          getOuterPoint(bubble, direction, 0),
+          anchor,
+        ];
+        if (isFree(rect) && isLeaderFree(leader)) {
+          return {...rect, name: bubble.name, lines, leader};
+        }
       }
     }
   }
   return null;
 }
 
-function getLabelRect(
-  bubble: Circle,
-  width: number,
-  gap: number,
+function getOuterPoint(
+  {x, y, radius}: Circle,
   direction: Point,
-): Rect {
-  const distance = bubble.radius + gap;
+  gap: number,
+): Point {
   return {
-    x:
-      bubble.x +
-      direction.x * distance +
-      ((getSide(direction.x) - 1) * width) / 2,
-    y:
-      bubble.y +
-      direction.y * distance +
-      ((getSide(direction.y) - 1) * LABEL_HEIGHT) / 2,
-    width,
-    height: LABEL_HEIGHT,
+    x: x + direction.x * (radius + gap),
+    y: y + direction.y * (radius + gap),
   };
 }
 
@@ -104,45 +103,12 @@ function getSide(component: number): number {
   return Math.abs(component) < 0.5 ? 0 : Math.sign(component);
 }
 
-function doLabelsCollide(first: MapLabel, second: MapLabel): boolean {
-  return (
-    doRectsOverlap(first, second) ||
-    doesLeaderCross(first, second) ||
-    doesLeaderCross(second, first)
-  );
-}
-
-function doesLeaderCross(
-  {leader: [start, end]}: MapLabel,
-  rect: Rect,
-): boolean {
-  return LEADER_SAMPLE_FRACTIONS.some(fraction =>
-    doesRectOverlapCircle(rect, {
-      x: start.x + (end.x - start.x) * fraction,
-      y: start.y + (end.y - start.y) * fraction,
-      radius: 1,
-    }),
-  );
-}
-
-/** An upper estimate from Nunito ExtraBold's advance widths, by class of character. */
-function estimateLabelWidth(text: string): number {
-  const widthInEm = Array.from(text).reduce(
-    (sum, character) => sum + getCharacterWidth(character),
-    0,
-  );
-  return Math.ceil(widthInEm * LABEL_FONT_SIZE) + LABEL_PADDING;
-}
-
-function getCharacterWidth(character: string): number {
-  if (/[mwMW]/.test(character)) {
-    return 1;
-  }
-  if (/[ .iljI]/.test(character)) {
-    return 0.3;
-  }
-  if (/[frt-]/.test(character)) {
-    return 0.43;
-  }
-  return /[A-Z]/.test(character) ? 0.72 : 0.59;
+/** Small circles between the ends of a leader. */
+function sampleLeader([start, end]: [Point, Point]): Circle[] {
+  const count = Math.floor(getDistance(start, end) / LEADER_SAMPLE_SPACING);
+  return Array.from({length: count}, (_, index) => ({
+    x: start.x + ((end.x - start.x) * (index + 0.5)) / count,
+    y: start.y + ((end.y - start.y) * (index + 0.5)) / count,
+    radius: 2,
+  }));
 }

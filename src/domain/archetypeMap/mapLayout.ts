@@ -7,13 +7,15 @@ import {
   type Size,
 } from './geometry';
 import {placeLabels, type MapLabel, type NamedCircle} from './labelPlacement';
+import {separateCircles} from './separateCircles';
 import {projectPoint, type Viewport} from './viewport';
 
 const MIN_RADIUS = 5;
 /** The most played archetype's radius, as a fraction of the map's shorter side. */
-const MAX_RADIUS_FRACTION = 0.08;
-/** Keeps the outermost bubbles and their labels inside the map. */
-const MAP_MARGIN = 34;
+const MAX_RADIUS_FRACTION = 0.075;
+/** The margins keep the outermost bubbles and their labels inside the map. */
+const HORIZONTAL_MARGIN = 34;
+const VERTICAL_MARGIN_FRACTION = 0.13;
 /** Bubbles grow more slowly than the distances between them, so zooming separates them. */
 const RADIUS_ZOOM_EXPONENT = 0.4;
 const MIN_TOUCH_RADIUS = 22;
@@ -43,14 +45,15 @@ export function computeMapLayout(
   viewport: Viewport,
   priorityNames: string[] = [],
 ): MapLayout {
+  const verticalMargin = size.height * VERTICAL_MARGIN_FRACTION;
   const start = projectPoint(
     viewport,
-    {x: MAP_MARGIN, y: size.height - MAP_MARGIN},
+    {x: HORIZONTAL_MARGIN, y: size.height - verticalMargin},
     size,
   );
   const end = projectPoint(
     viewport,
-    {x: size.width - MAP_MARGIN, y: MAP_MARGIN},
+    {x: size.width - HORIZONTAL_MARGIN, y: verticalMargin},
     size,
   );
   const xScale = scaleLinear(
@@ -72,16 +75,21 @@ export function computeMapLayout(
     [0, Math.min(size.width, size.height) * MAX_RADIUS_FRACTION],
   );
 
-  const bubbles = stats
-    .map(stat => ({
-      stat,
-      name: stat.archetype,
-      x: xScale(stat.avgElixir),
-      y: yScale(stat.threeCrownRate),
-      radius:
-        Math.max(radiusScale(stat.usage), MIN_RADIUS) *
-        viewport.zoom ** RADIUS_ZOOM_EXPONENT,
-    }))
+  const exactBubbles = stats.map(stat => ({
+    stat,
+    name: stat.archetype,
+    x: xScale(stat.avgElixir),
+    y: yScale(stat.threeCrownRate),
+    radius:
+      Math.max(radiusScale(stat.usage), MIN_RADIUS) *
+      viewport.zoom ** RADIUS_ZOOM_EXPONENT,
+  }));
+  const mapBounds = {
+    ...projectPoint(viewport, {x: 0, y: 0}, size),
+    width: size.width * viewport.zoom,
+    height: size.height * viewport.zoom,
+  };
+  const bubbles = separateCircles(exactBubbles, mapBounds)
     .filter(bubble => doesRectOverlapCircle({x: 0, y: 0, ...size}, bubble))
     .sort((first, second) => second.radius - first.radius);
   const labelOrder = [
@@ -97,14 +105,14 @@ export function computeMapLayout(
   };
 }
 
-/** The topmost bubble under `point`, else the label under it, else the nearest bubble in reach. */
+/** The bubble under `point`, else the label under it, else the nearest bubble in reach. */
 export function findArchetypeAt(
   {bubbles, labels}: MapLayout,
   point: Point,
 ): string | null {
-  const touchedBubble = bubbles
-    .filter(bubble => getDistance(bubble, point) <= bubble.radius)
-    .at(-1);
+  const touchedBubble = bubbles.find(
+    bubble => getDistance(bubble, point) <= bubble.radius,
+  );
   const touchedLabel = labels.find(label =>
     doesRectOverlapCircle(label, {...point, radius: 2}),
   );

@@ -51,6 +51,7 @@ export const cards = {
     trendTitle: 'Last 30 days',
     trendInfo:
       'One point a day. Touch or drag on a chart to read a day. A gap is a day with too few battles to count.',
+    noTrend: 'Too few battles a day to draw this.',
     winRateChart: 'Daily win rate',
     usageChart: 'Daily usage',
     modeAverage: 'Mode average',
@@ -73,7 +74,7 @@ export const cards = {
     elixirAxis: 'Average elixir →',
     threeCrownAxis: '↑ Wins with three crowns',
     infoTitle: 'Reading the map',
-    info: 'Each bubble is an archetype: decks with the same win condition and play style. Bigger bubbles are played more, and the number is the win rate. Blue wins more than average, orange less.\n\nHeavy decks sit to the right. Decks that finish with three crowns sit higher.\n\nTap a bubble for its decks. Pinch to zoom and drag to move: more names appear as you zoom in.',
+    info: 'Each bubble is an archetype: decks with the same win condition and play style. Bigger bubbles are played more, and the number is the win rate. Blue wins more than average, orange less.\n\nHeavy decks sit to the right. Decks that finish with three crowns sit higher. Crowded bubbles are nudged apart; the list has the exact figures.\n\nTap a bubble for its decks. Pinch to zoom and drag to move: more names appear as you zoom in.',
     noBattlesTitle: 'No battles in this mode yet',
     noBattlesMessage: 'Figures appear here once battles have been counted.',
     mostPlayedDecks: 'Most played decks',
