@@ -16,7 +16,7 @@ import {CardFilterChip} from './cardFilterChip';
 import {MatchingDecks} from './matchingDecks';
 
 /** With a card filter the map is shorter, so that the card's decks start on screen. */
-const FILTERED_MAP_FRACTION = 0.7;
+const FILTERED_MAP_HEIGHT = 320;
 
 interface ArchetypeExplorerProps {
   list: ArchetypeList;
@@ -68,7 +68,7 @@ export function ArchetypeExplorer({
       {isMapShown ? (
         <ArchetypeScatter
           list={list}
-          height={filterCard ? mapHeight * FILTERED_MAP_FRACTION : mapHeight}
+          height={filterCard ? FILTERED_MAP_HEIGHT : mapHeight}
           playerArchetype={playerArchetype}
           matchingArchetypes={matchingArchetypes}
           onSelect={setSelectedArchetype}

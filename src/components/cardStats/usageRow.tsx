@@ -46,42 +46,46 @@ export function UsageRow({
       <View aria-hidden style={styles.tile}>
         {cardId !== null && <CardTile cardId={cardId} width={TILE_WIDTH} />}
       </View>
-      <View style={styles.details}>
-        <Row isWrapping>
-          <AppText testID="usageRowTitle" variant="heading">
-            {title}
-          </AppText>
-          {badge}
-        </Row>
-        <AppText variant="caption">{subtitle}</AppText>
+      <View style={styles.fill}>
         <Row>
-          <ProgressBar
-            progress={maxUsage > 0 ? stat.usage / maxUsage : 0}
-            height={7}
-            style={styles.bar}
-          />
+          <Row isWrapping style={styles.fill}>
+            <AppText testID="usageRowTitle" variant="heading">
+              {title}
+            </AppText>
+            {badge}
+          </Row>
+          <AppText
+            variant="figure"
+            color={
+              stat.isLowData
+                ? 'text'
+                : getWinRateColor(stat.winRate, averageWinRate)
+            }>
+            {formatPercent(stat.winRate)}
+          </AppText>
+        </Row>
+        <Row isWrapping style={styles.details}>
+          <AppText variant="caption">{subtitle}</AppText>
+          <AppText variant="caption">
+            {t('cards.compactBattles', {
+              count: stat.battles,
+              compactCount: formatCompactCount(stat.battles),
+            })}
+          </AppText>
+        </Row>
+        <Row>
           <AppText variant="caption" color="text" style={styles.usage}>
             {t('cards.usageShare', {usage: formatPercent(stat.usage)})}
           </AppText>
+          <ProgressBar
+            progress={maxUsage > 0 ? stat.usage / maxUsage : 0}
+            height={7}
+            style={styles.fill}
+          />
+          {stat.isLowData && (
+            <Badge tone="warning" label={t('common.lowData')} />
+          )}
         </Row>
-      </View>
-      <View style={styles.figures}>
-        <AppText
-          variant="figure"
-          color={
-            stat.isLowData
-              ? 'text'
-              : getWinRateColor(stat.winRate, averageWinRate)
-          }>
-          {formatPercent(stat.winRate)}
-        </AppText>
-        {stat.isLowData && <Badge tone="warning" label={t('common.lowData')} />}
-        <AppText variant="caption" style={styles.battles}>
-          {t('cards.compactBattles', {
-            count: stat.battles,
-            compactCount: formatCompactCount(stat.battles),
-          })}
-        </AppText>
       </View>
     </Panel>
   );
@@ -96,9 +100,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   tile: {width: TILE_WIDTH},
-  details: {flex: 1},
-  bar: {flex: 1},
-  usage: {minWidth: 90},
-  figures: {minWidth: 76, alignItems: 'flex-end', gap: 2},
-  battles: {fontSize: 11},
+  fill: {flex: 1},
+  details: {justifyContent: 'space-between', rowGap: 0},
+  usage: {minWidth: 88},
 });

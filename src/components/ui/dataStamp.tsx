@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {formatDateTime, joinDetails} from '~/domain/format';
+import {formatDateTime} from '~/domain/format';
 import {useIsOnline} from '~/hooks/useIsOnline';
 import {AppText} from './appText';
 import {Badge} from './badge';
@@ -28,18 +28,14 @@ export function DataStamp({
 }: DataStampProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  // Non-breaking spaces make the stamp wrap as a whole.
-  const stamp = t('common.updatedAt', {
-    time: formatDateTime(updatedAt),
-  }).replace(/ /g, '\u00A0');
   return (
     <Row>
-      <AppText variant="caption" style={styles.text}>
-        {joinDetails(
-          details,
-          t('common.updatedAt', {time: formatDateTime(updatedAt)}),
-        )}
-      </AppText>
+      <Row isWrapping style={styles.text}>
+        {details ? <AppText variant="caption">{details}</AppText> : null}
+        <AppText variant="caption">
+          {t('common.updatedAt', {time: formatDateTime(updatedAt)})}
+        </AppText>
+      </Row>
       {isSampleData && <Badge tone="warning" label={t('common.sampleData')} />}
       {query && (
         <IconButton
@@ -57,6 +53,6 @@ export function DataStamp({
 }
 
 const styles = StyleSheet.create({
-  text: {flex: 1},
+  text: {flex: 1, rowGap: 0},
   refresh: {marginVertical: -12, marginHorizontal: -10},
 });
