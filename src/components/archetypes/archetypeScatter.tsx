@@ -100,6 +100,8 @@ export function ArchetypeScatter({
             role="img"
             aria-label={t('cards.map.description')}
             onLayout={handleLayout}
+            // In a browser, the click that follows a tap would land on the sheet that the tap opened.
+            onTouchEnd={event => event.cancelable && event.preventDefault()}
             style={[styles.plot, {height}]}>
             <MapCanvas
               layout={layout}

@@ -33,12 +33,12 @@ export function useMapGestures(
 
   const pinch = usePinchGesture({
     testID: 'mapPinch',
-    runOnJS: true,
+    disableReanimated: true,
     onUpdate: event =>
       zoomAt(event.scaleChange, {x: event.focalX, y: event.focalY}),
   });
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     averageTouches: true,
     // Unzoomed, a drag scrolls the screen.
     enabled: viewport.zoom > 1,
@@ -46,7 +46,7 @@ export function useMapGestures(
   });
   const tap = useTapGesture({
     testID: 'mapTap',
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: 10,
     onActivate: event => onTap({x: event.x, y: event.y}),
   });
