@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
+import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -31,7 +32,7 @@ async function tapLabel(name) {
   ).transform;
   await act(async () =>
     fireGestureHandler(getByGestureTestId('mapTap'), [
-      {x: translateX + 8, y: translateY + 8},
+      {state: State.ACTIVE, x: translateX + 8, y: translateY + 8},
     ]),
   );
 }
@@ -64,6 +65,7 @@ describe('Archetype map', () => {
     await tapLabel('Golem');
 
     await fireEventAsync.press(await screen.findByText('Golem Night Witch'));
+    await screen.findByText('Matchups');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'DeckDetail',

@@ -1,4 +1,5 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {queryClient} from '~/api/queryClient';
 import {navigationRef} from '~/navigation/navigationRef';
 import {useBuilderStore} from '~/store/builderStore';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
@@ -71,15 +72,16 @@ describe('Card detail', () => {
 
     await fireEventAsync.press(await screen.findByText('Lightning'));
 
-    expect(
-      await screen.findByRole('heading', {name: 'Lightning'}),
-    ).toBeOnTheScreen();
+    await screen.findByText('No battles with this card');
+
+    expect(screen.getByRole('heading', {name: 'Lightning'})).toBeOnTheScreen();
   });
 
   it('opens a top deck', async () => {
     await openCard('Musketeer');
 
     await fireEventAsync.press(await screen.findByText('Hog 2.6'));
+    await screen.findByText('Matchups');
 
     expect(navigationRef.getCurrentRoute().name).toBe('DeckDetail');
   });
@@ -90,6 +92,7 @@ describe('Card detail', () => {
     await fireEventAsync.press(
       screen.getByRole('button', {name: 'Build a deck'}),
     );
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
     expect(
       useBuilderStore.getState().draft.slots.filter(Boolean),

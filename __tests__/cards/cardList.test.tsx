@@ -87,6 +87,7 @@ describe('Cards', () => {
     await fireEventAsync.press(screen.getByRole('radio', {name: 'Ranked'}));
 
     await fireEventAsync.press(await screen.findByText('32.0% of decks'));
+    await screen.findByRole('slider', {name: 'Daily usage'});
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'CardDetail',

@@ -1,6 +1,18 @@
 import {bundledCatalog} from '~/assets/bundledCatalog';
-import {SAMPLE_CARD_STAT_LIST} from '../../dev/fakeServer/cardsRoutes';
 import {buildCardList} from './cardList';
+
+const STATS = [
+  ['The Log', 0.52, false],
+  ['Musketeer', 0.54, false],
+  ['Hog Rider', 0.55, false],
+  ['P.E.K.K.A', 0.49, false],
+  ['Barbarian Hut', 0.9, true],
+].map(([name, winRate, isLowData]) => ({
+  cardId: bundledCatalog.cards.find(card => card.name === name).id,
+  usage: 0.1,
+  record: {winRate},
+  isLowData,
+}));
 
 function listNames({
   key = 'usage',
@@ -8,7 +20,7 @@ function listNames({
   searchText = '',
   category = 'all',
 } = {}) {
-  return buildCardList(SAMPLE_CARD_STAT_LIST.items, bundledCatalog, {
+  return buildCardList(STATS, bundledCatalog, {
     searchText,
     category,
     order: {key, isDescending},

@@ -46,7 +46,7 @@ export function ArchetypeScatter({
   const {t} = useTranslation();
   const [width, handleLayout] = useMeasuredWidth(ESTIMATED_SIDE_MARGINS);
   const size = {width, height};
-  const {viewport, gesture, zoomAtCenter} = useMapGestures(size, point => {
+  const {viewport, gesture, zoomAt} = useMapGestures(size, point => {
     const archetype = findArchetypeAt(layout, point);
     if (archetype !== null) {
       onSelect(archetype);
@@ -58,6 +58,8 @@ export function ArchetypeScatter({
     viewport,
     matchingArchetypes ?? [playerArchetype ?? ''],
   );
+  // The centre of the map can be empty, so the zoom buttons keep the largest bubble in view.
+  const zoomFocus = layout.bubbles[0] ?? {x: width / 2, y: height / 2};
   const emphasis = {
     playerArchetype,
     getOpacity: (archetype: string) =>
@@ -80,14 +82,14 @@ export function ArchetypeScatter({
           icon={ZoomOut}
           label={t('cards.map.zoomOut')}
           isDisabled={viewport.zoom === 1}
-          onPress={() => zoomAtCenter(1 / ZOOM_STEP)}
+          onPress={() => zoomAt(1 / ZOOM_STEP, zoomFocus)}
         />
         <IconButton
           variant="plain"
           icon={ZoomIn}
           label={t('cards.map.zoomIn')}
           isDisabled={viewport.zoom === MAX_ZOOM}
-          onPress={() => zoomAtCenter(ZOOM_STEP)}
+          onPress={() => zoomAt(ZOOM_STEP, zoomFocus)}
         />
       </Row>
       <View style={styles.plotRow}>

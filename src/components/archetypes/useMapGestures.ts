@@ -17,7 +17,7 @@ import {
 interface MapGestures {
   viewport: Viewport;
   gesture: ReturnType<typeof useCompetingGestures>;
-  zoomAtCenter(factor: number): void;
+  zoomAt(factor: number, focus: Point): void;
 }
 
 /** The viewport is React state because labels are placed again for every zoom and position. */
@@ -54,7 +54,6 @@ export function useMapGestures(
   return {
     viewport,
     gesture: useCompetingGestures(useSimultaneousGestures(pinch, pan), tap),
-    zoomAtCenter: factor =>
-      zoomAt(factor, {x: size.width / 2, y: size.height / 2}),
+    zoomAt,
   };
 }

@@ -67,6 +67,10 @@ function findFreeLabel(
   for (const gap of LABEL_GAPS) {
     for (const direction of DIRECTIONS) {
       const anchor = getOuterPoint(bubble, direction, gap);
+      const leader: [Point, Point] = [
+        getOuterPoint(bubble, direction, 0),
+        anchor,
+      ];
       for (const {lines, width, height} of shapes) {
         const rect = {
           x: anchor.x + ((getSide(direction.x) - 1) * width) / 2,
@@ -74,10 +78,6 @@ function findFreeLabel(
           width,
           height,
         };
-        const leader: [Point, Point] = [
-          getOuterPoint(bubble, direction, 0),
-          anchor,
-        ];
         if (isFree(rect) && isLeaderFree(leader)) {
           return {...rect, name: bubble.name, lines, leader};
         }
