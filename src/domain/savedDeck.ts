@@ -45,18 +45,20 @@ function serializeDeck(deck: Deck): string {
   ]);
 }
 
-/** The given name, or the deck's win condition and cost, such as "Hog Rider 2.6". */
 export function getSavedDeckName(
   deck: SavedDeck,
   catalog: CardCatalog,
 ): string {
-  if (deck.name !== null) {
-    return deck.name;
-  }
-  const cards = deck.cardIds
+  return deck.name ?? getDefaultDeckName(deck, catalog);
+}
+
+/** The deck's win condition and cost, such as "Hog Rider 2.6". */
+export function getDefaultDeckName(deck: Deck, catalog: CardCatalog): string {
+  const cardIds = getCardIds(deck);
+  const cards = cardIds
     .map(catalog.getCard)
     .sort((first, second) => (second.elixir ?? 0) - (first.elixir ?? 0));
   const keyCard =
     cards.find(card => card.roles.includes('winCondition')) ?? cards[0];
-  return `${keyCard?.name} ${deck.avgElixir.toFixed(1)}`;
+  return `${keyCard?.name} ${calculateAverageElixir(cardIds, catalog).toFixed(1)}`;
 }
