@@ -1,5 +1,6 @@
 """Runs against a real SMTP server on a loopback port."""
 
+import logging
 import re
 from datetime import UTC, datetime
 
@@ -127,3 +128,14 @@ async def test_missing_mail_settings_give_503(client, resources):
     resources.get_singleton(load_auth_settings).smtp_host = None
 
     assert get_refusal(await post_code_request(client)) == (503, "mail_not_configured")
+
+
+async def test_logs_hold_no_code_password_or_token(client, mails, caplog, capsys):
+    caplog.set_level(logging.INFO, logger="deckhand")
+    await post_code_request(client)
+    code = re.search(r"\d{6}", mails[-1].get_content())[0]
+
+    token = (await post_reset(client, code)).json()["token"]
+
+    logged_text = caplog.text + "".join(capsys.readouterr())
+    assert [secret for secret in (code, NEW_PASSWORD, token) if secret in logged_text] == []
