@@ -1,12 +1,19 @@
 import {FakeBilling} from '../fakeBilling';
 import {FakePush} from '../fakePush';
+import {FakeSocketServer} from '../fakeSocketServer';
 
 /** Services whose calls a test can inspect. The game is installed unless the test says otherwise. */
 export function createFakeServices(server) {
   const secretByKey = new Map();
+  const socketServer = new FakeSocketServer();
   let clipboardText = '';
   return {
-    server: {url: 'http://deckhand.test', httpAdapter: server.httpAdapter},
+    server: {
+      url: 'http://deckhand.test',
+      httpAdapter: server.httpAdapter,
+      createSocket: socketServer.createSocket,
+    },
+    socketServer,
     billing: new FakeBilling(),
     push: new FakePush(),
     clipboard: {
