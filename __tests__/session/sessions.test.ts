@@ -3,6 +3,7 @@ import {createBattle} from '../../dev/fakeServer/battleFactories';
 import {
   findLatestSession,
   getEndedAt,
+  getSessionId,
   groupIntoSessions,
   isBattleDeleted,
 } from '~/domain/sessions';
@@ -61,12 +62,11 @@ describe('groupIntoSessions', () => {
   });
 
   it('keeps the UUID of a session that grows', () => {
-    const {id} = findLatestSession([createBattleAt(0)]);
+    const id = getSessionId(findLatestSession([createBattleAt(0)]));
+    const grownSession = findLatestSession([createBattleAt(MINUTE_MS), createBattleAt(0)]);
 
     expect(validate(id)).toBe(true);
-    expect(
-      findLatestSession([createBattleAt(MINUTE_MS), createBattleAt(0)]).id,
-    ).toBe(id);
+    expect(getSessionId(grownSession)).toBe(id);
   });
 
   it('sums the trophies of ladder battles only', () => {

@@ -1,7 +1,7 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import type {Battle} from '~/api/schema';
 
-/** Over all tags. About 2.5 MB, of the 6 MB that Android gives the app's storage. */
+/** Over all tags. About 3 MB, of the 6 MB that Android gives the app's storage. */
 export const MAX_STORED_BATTLES = 2000;
 
 /**

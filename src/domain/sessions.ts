@@ -17,8 +17,6 @@ const MODES_OUTSIDE_SESSIONS: Battle['mode'][] = ['boatDefense', 'friendly'];
 type SessionBattles = [Battle, ...Battle[]];
 
 export interface Session extends ScoreBreakdown {
-  /** Derived from the first battle, so it stays the same while the session grows. */
-  id: string;
   startedAt: string;
   lastBattleAt: string;
   battles: SessionBattles;
@@ -86,11 +84,15 @@ export function getEndedAt(session: Session, now: number): string | null {
     : null;
 }
 
+/** A UUID derived from the first battle, so it stays the same while the session grows. */
+export function getSessionId({battles, startedAt}: Session): string {
+  return v5(`${battles[0].playerTag}-${startedAt}`, SESSION_ID_NAMESPACE);
+}
+
 function createSession(battles: SessionBattles): Session {
   const firstBattle = battles.at(-1) ?? battles[0];
   return {
     ...calculateSessionScore(battles),
-    id: v5(firstBattle.id, SESSION_ID_NAMESPACE),
     startedAt: firstBattle.time,
     lastBattleAt: battles[0].time,
     battles,

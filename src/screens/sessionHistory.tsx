@@ -19,7 +19,7 @@ export function SessionHistoryScreen(): ReactElement {
       <ScreenList
         query={query}
         data={sessions}
-        keyExtractor={session => session.id}
+        keyExtractor={session => session.startedAt}
         renderItem={({item}) => <SessionRow session={item} />}
         header={
           sessions.length > 0 && (

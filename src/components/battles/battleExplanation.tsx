@@ -90,7 +90,7 @@ export function BattleExplanation({
           caption={t('session.battle.deck.teammate')}
         />
       )}
-      {insight.winChance && <CountersPanel round={round} />}
+      {insight.winChance && <CountersPanel insight={insight} />}
       <LeakPanel
         round={round}
         playerName={

@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '~/components/ui/button';
-import type {Session} from '~/domain/sessions';
 import {useAppNavigation} from '~/navigation/navigationHooks';
 
 interface CoachButtonProps {
-  session: Pick<Session, 'id' | 'startedAt' | 'battleIds'>;
+  sessionId: string;
+  startedAt: string;
+  /** Newest first. */
+  battleIds: string[];
 }
 
 export function CoachButton(_props: CoachButtonProps): ReactElement {

@@ -11,11 +11,12 @@ import {ListRow} from '~/components/ui/listRow';
 import {Panel} from '~/components/ui/panel';
 import {Row} from '~/components/ui/row';
 import {getScoreColor} from '~/components/ui/scoreRing';
+import {formatDateTime} from '~/domain/format';
 import {getEndedAt, type Session} from '~/domain/sessions';
 import {useAppNavigation} from '~/navigation/navigationHooks';
 import {colors, radii, spacing} from '~/theme';
 import {SessionActions} from './sessionActions';
-import {formatSessionTime, useSessionName} from './sessionLabels';
+import {useSessionName} from './sessionLabels';
 
 interface SessionRowProps {
   session: Session;
@@ -32,7 +33,7 @@ export function SessionRow({session}: SessionRowProps): ReactElement {
     <Panel isFlush testID="session-row">
       <ListRow
         title={name}
-        subtitle={formatSessionTime(session)}
+        subtitle={formatDateTime(session.startedAt)}
         badge={isLive && <Badge tone="win" label={t('session.history.live')} />}
         leading={
           <Inset style={styles.score}>

@@ -51,5 +51,5 @@ export function useScoreRingSize(): number {
 }
 
 const styles = StyleSheet.create({
-  hint: {position: 'absolute', right: -2, bottom: -2},
+  hint: {position: 'absolute', right: -3, bottom: -6},
 });

@@ -6,7 +6,7 @@ export const session = {
     'Play a battle and it shows up here. Friendlies and boat defences don’t count.',
   checkAgain: 'Check again',
   staleTitle: 'The game isn’t answering',
-  staleBody: 'Battles after {{time}} will show up when it’s back.',
+  staleBody: 'Showing battles up to {{time}}.',
   current: 'This session',
   last: 'Last session',
   coachMe: 'Coach me',
@@ -154,7 +154,7 @@ export const session = {
       basis: 'Based on {{battleCount}} battles',
       info: 'How often this deck at these levels beats that one when both players are equally good. It starts at 50%. Card levels is what the gap in average level adds or takes away. Matchup is what the sixteen cards do against each other. The rest comes down to play.',
       unavailable:
-        'Not available. It needs a normal 1v1 battle and meta statistics.',
+        'Not available for this battle. It needs a 1v1 with normal rules and enough analysed battles.',
     },
 
     deck: {
@@ -177,6 +177,8 @@ export const session = {
     counters: {
       title: 'Counters faced',
       info: 'The opposing cards that lower this deck’s win rate the most, measured over all analysed battles.',
+      strongest: 'The hardest counter in this battle',
+      other: 'Also counts against this deck',
       none: 'None of the opposing cards is a clear counter to this deck.',
       lowData: 'Too few battles so far to tell which cards counter this deck.',
     },
