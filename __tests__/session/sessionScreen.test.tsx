@@ -62,6 +62,17 @@ describe('Session tab', () => {
     expect(screen.queryByText(/losses in a row/)).toBeNull();
   });
 
+  it('lists earlier battles without counting them', async () => {
+    const earlierBattles = createResults('LL', {
+      timestamp: Date.now() - HOUR_MS,
+    });
+    await renderSession([...createResults('W'), ...earlierBattles]);
+
+    expect(await screen.findByLabelText('Score 56')).toBeTruthy();
+    expect(screen.getByText('Earlier battles')).toBeTruthy();
+    expect(screen.getAllByTestId('battle-row')).toHaveLength(3);
+  });
+
   it('asks for a tag without requesting battles', async () => {
     const {server} = await renderApp({route: SESSION_TAB});
 

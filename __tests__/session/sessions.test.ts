@@ -63,7 +63,10 @@ describe('groupIntoSessions', () => {
 
   it('keeps the UUID of a session that grows', () => {
     const id = getSessionId(findLatestSession([createBattleAt(0)]));
-    const grownSession = findLatestSession([createBattleAt(MINUTE_MS), createBattleAt(0)]);
+    const grownSession = findLatestSession([
+      createBattleAt(MINUTE_MS),
+      createBattleAt(0),
+    ]);
 
     expect(validate(id)).toBe(true);
     expect(getSessionId(grownSession)).toBe(id);

@@ -10,6 +10,7 @@ import {getStreak, getTiltState, type TiltState} from './tilt';
 
 export const SESSION_GAP_MINUTES = 30;
 const SESSION_GAP_MS = milliseconds({minutes: SESSION_GAP_MINUTES});
+const EARLIER_BATTLE_COUNT = 10;
 const SESSION_ID_NAMESPACE = 'c2b7f0a4-6d1e-4f3b-9a58-3e7d41c90b26';
 const MODES_OUTSIDE_SESSIONS: Battle['mode'][] = ['boatDefense', 'friendly'];
 
@@ -56,6 +57,18 @@ export function groupIntoSessions(battles: Battle[]): Session[] {
 export function findLatestSession(battles: Battle[]): Session | undefined {
   const [latestBattles] = splitAtGaps(battles);
   return latestBattles && createSession(latestBattles);
+}
+
+/** The last few battles of the sessions before `session`. Many sessions have only one or two. */
+export function getEarlierBattles(
+  battles: Battle[],
+  session: Session,
+): Battle[] {
+  return battles
+    .filter(
+      battle => battle.time < session.startedAt && countsTowardSessions(battle),
+    )
+    .slice(0, EARLIER_BATTLE_COUNT);
 }
 
 function splitAtGaps(battles: Battle[]): SessionBattles[] {

@@ -26,19 +26,21 @@ export function useTiltAlerts(): void {
     ) {
       return;
     }
-    const {isEnabled, alertedBattleId, markAlerted} =
+    const {isEnabled, lastAlertKey, markAlerted} =
       useTiltAlertsStore.getState();
     const firstLoss = getStreakBattles(session.battles).at(-1);
-    if (!isEnabled || !firstLoss || firstLoss.id === alertedBattleId) {
+    // With the permission in the key, allowing notifications during a tilt sends the first one.
+    const alertKey = `${firstLoss?.id} ${permission === 'granted' ? 'push' : 'toast'}`;
+    if (!isEnabled || alertKey === lastAlertKey) {
       return;
     }
     const alert = getTiltAlert(session);
     if (permission === 'granted') {
-      markAlerted(firstLoss.id);
+      markAlerted(alertKey);
       push.show(alert).catch(() => showInAppAlert(alert));
     } else if (navigationRef.getCurrentRoute()?.name !== 'Session') {
       // The Session tab has its own banner.
-      markAlerted(firstLoss.id);
+      markAlerted(alertKey);
       showInAppAlert(alert);
     }
   }, [permission, push, session]);

@@ -3,6 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import Swords from 'lucide-react-native/icons/swords';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {BattleRow, BattleRowSkeleton} from '~/components/battles/battleRow';
 import {CurrentSessionHeader} from '~/components/session/currentSessionHeader';
 import {SessionSummarySkeleton} from '~/components/session/sessionSummary';
@@ -11,15 +12,19 @@ import {EmptyState} from '~/components/ui/emptyState';
 import {NoTagState} from '~/components/ui/noTagState';
 import {Screen} from '~/components/ui/screen';
 import {ScreenList} from '~/components/ui/screenList';
+import {SectionHeader} from '~/components/ui/sectionHeader';
 import {formatTimeAgo} from '~/domain/format';
+import {getEarlierBattles} from '~/domain/sessions';
 import {useIsOnline} from '~/hooks/useIsOnline';
 import {
   useLatestSession,
+  useLinkedBattles,
   useLinkedBattlesQuery,
 } from '~/hooks/useLinkedBattles';
 import {useNow} from '~/hooks/useNow';
 import {useAppNavigation} from '~/navigation/navigationHooks';
 import {useLinkedTag} from '~/store/profileStore';
+import {spacing} from '~/theme';
 
 export function SessionScreen(): ReactElement {
   const {t} = useTranslation();
@@ -55,14 +60,22 @@ function LatestSessionList(): ReactElement {
   const isOnline = useIsOnline();
   const query = useLinkedBattlesQuery({isPolling: useIsFocused()});
   const session = useLatestSession();
+  const battles = useLinkedBattles();
   const now = useNow();
   return (
     <ScreenList
       query={query}
-      data={session?.battles}
+      data={
+        session && [...session.battles, ...getEarlierBattles(battles, session)]
+      }
       keyExtractor={battle => battle.id}
-      renderItem={({item}) => (
-        <BattleRow battle={item} timeLabel={formatTimeAgo(item.time, now)} />
+      renderItem={({item, index}) => (
+        <View style={styles.item}>
+          {index === session?.battles.length && (
+            <SectionHeader title={t('session.earlier')} />
+          )}
+          <BattleRow battle={item} timeLabel={formatTimeAgo(item.time, now)} />
+        </View>
       )}
       header={
         session && (
@@ -92,3 +105,7 @@ function LatestSessionList(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  item: {gap: spacing.sm},
+});

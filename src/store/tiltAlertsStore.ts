@@ -5,12 +5,12 @@ interface TiltAlertsState {
   hasDismissedOffer: boolean;
   /** Android reports the same permission before its prompt as after a refusal. */
   hasRequestedPermission: boolean;
-  /** The first loss of the streak that the last alert was about. */
-  alertedBattleId: string | null;
+  /** Identifies the streak and the channel of the last alert. */
+  lastAlertKey: string | null;
   setIsEnabled(isEnabled: boolean): void;
   dismissOffer(): void;
   markPermissionRequested(): void;
-  markAlerted(battleId: string): void;
+  markAlerted(alertKey: string): void;
 }
 
 export const useTiltAlertsStore = createPersistedStore<TiltAlertsState>(
@@ -19,10 +19,10 @@ export const useTiltAlertsStore = createPersistedStore<TiltAlertsState>(
     isEnabled: true,
     hasDismissedOffer: false,
     hasRequestedPermission: false,
-    alertedBattleId: null,
+    lastAlertKey: null,
     setIsEnabled: isEnabled => set({isEnabled}),
     dismissOffer: () => set({hasDismissedOffer: true}),
     markPermissionRequested: () => set({hasRequestedPermission: true}),
-    markAlerted: alertedBattleId => set({alertedBattleId}),
+    markAlerted: lastAlertKey => set({lastAlertKey}),
   }),
 );

@@ -15,7 +15,9 @@ interface CountersPanelProps {
   insight: BattleInsight;
 }
 
-export function CountersPanel({insight: {counters, isCounterDataLow}}: CountersPanelProps): ReactElement {
+export function CountersPanel({
+  insight: {counters, isCounterDataLow},
+}: CountersPanelProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {getCard} = useCardCatalog();
@@ -24,10 +26,16 @@ export function CountersPanel({insight: {counters, isCounterDataLow}}: CountersP
       isFlush={counters.length > 0}
       title={t('session.battle.counters.title')}
       info={t('session.battle.counters.info')}
-      action={isCounterDataLow && <Badge tone="warning" label={t('common.lowData')} />}>
+      action={
+        isCounterDataLow && <Badge tone="warning" label={t('common.lowData')} />
+      }>
       {counters.length === 0 && (
         <AppText color="textSecondary">
-          {t(isCounterDataLow ? 'session.battle.counters.lowData' : 'session.battle.counters.none')}
+          {t(
+            isCounterDataLow
+              ? 'session.battle.counters.lowData'
+              : 'session.battle.counters.none',
+          )}
         </AppText>
       )}
       {counters.map((cardId, index) => (
@@ -36,7 +44,11 @@ export function CountersPanel({insight: {counters, isCounterDataLow}}: CountersP
           index={index + 1}
           leading={<CardTile cardId={cardId} width={TILE_WIDTH} />}
           title={getCard(cardId).name}
-          subtitle={t(index === 0 ? 'session.battle.counters.strongest' : 'session.battle.counters.other')}
+          subtitle={t(
+            index === 0
+              ? 'session.battle.counters.strongest'
+              : 'session.battle.counters.other',
+          )}
           onPress={() => navigation.push('CardDetail', {cardId})}
         />
       ))}

@@ -60,7 +60,11 @@ export function CurrentSessionHeader({
             estimate={sync?.liveWinChance ?? null}
             battleCount={battleCount}
           />
-          <CoachButton sessionId={getSessionId(session)} startedAt={session.startedAt} battleIds={session.battleIds} />
+          <CoachButton
+            sessionId={getSessionId(session)}
+            startedAt={session.startedAt}
+            battleIds={session.battleIds}
+          />
         </Row>
       </SessionSummary>
       {alert && <TiltAlertOffer />}

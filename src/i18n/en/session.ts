@@ -8,6 +8,7 @@ export const session = {
   staleTitle: 'The game isn’t answering',
   staleBody: 'Showing battles up to {{time}}.',
   current: 'This session',
+  earlier: 'Earlier battles',
   last: 'Last session',
   coachMe: 'Coach me',
   netTrophies: '{{change}} trophies',
