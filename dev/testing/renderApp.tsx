@@ -7,8 +7,8 @@ import {
 } from '@testing-library/react-native';
 import {queryClient} from '~/api/queryClient';
 import {navigationRef} from '~/navigation/navigationRef';
-import {resetStoresInMemory} from '~/store/createPersistedStore';
 import {clearLocalData} from '~/store/clearLocalData';
+import {resetStoresInMemory} from '~/store/persistedStores';
 import {useProfileStore} from '~/store/profileStore';
 import App from '../../App';
 import {createFakeServer} from '../fakeServer/createFakeServer';

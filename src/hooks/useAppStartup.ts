@@ -5,7 +5,7 @@ import {subscribeToDeviceState} from '~/api/deviceState';
 import {deleteExpiredCacheEntries} from '~/api/queryClient';
 import {restoreAccount} from '~/api/restoreAccount';
 import {useServices} from '~/services/servicesContext';
-import {hydrateStores} from '~/store/createPersistedStore';
+import {hydrateStores} from '~/store/persistedStores';
 
 /** Returns true once stored data is loaded. A failed read goes to the nearest error boundary. */
 export function useAppStartup(): boolean {

@@ -7,7 +7,8 @@ import {
 import {persist, type PersistOptions} from 'zustand/middleware';
 import {createStoreStorage} from './storeStorage';
 
-interface RegisteredStore {
+export interface StoreLifecycle {
+  /** Rejects if storage cannot be read. */
   hydrate(): Promise<void>;
   resetInMemory(): void;
 }
@@ -17,19 +18,20 @@ type StoreOptions<State> = {name: string; version: number} & Pick<
   'migrate' | 'partialize'
 >;
 
-const registeredStores: RegisteredStore[] = [];
-
-/** Creates a store saved under `options.name`. A new `version` needs a tested `migrate`. */
+/**
+ * Creates a store saved under `options.name`; add it to `PERSISTED_STORES`.
+ * A new `version` needs a tested `migrate`.
+ */
 export function createPersistedStore<State>(
   options: StoreOptions<State>,
   createState: StateCreator<State, [['zustand/persist', unknown]]>,
-): UseBoundStore<StoreApi<State>> {
+): UseBoundStore<StoreApi<State>> & StoreLifecycle {
   const storage = createStoreStorage<Partial<State>>();
   const useStore = create<State>()(
     persist(createState, {...options, storage, skipHydration: true}),
   );
 
-  registeredStores.push({
+  const lifecycle: StoreLifecycle = {
     hydrate: () =>
       new Promise((resolve, reject) => {
         useStore.persist.setOptions({
@@ -43,16 +45,6 @@ export function createPersistedStore<State>(
       useStore.setState(useStore.getInitialState(), true);
       useStore.persist.setOptions({storage});
     },
-  });
-  return useStore;
-}
-
-/** Rejects if storage cannot be read, so that the app never overwrites data it has not loaded. */
-export async function hydrateStores(): Promise<void> {
-  await Promise.all(registeredStores.map(store => store.hydrate()));
-}
-
-/** Returns every store to its initial state without writing to storage. */
-export function resetStoresInMemory(): void {
-  registeredStores.forEach(store => store.resetInMemory());
+  };
+  return Object.assign(useStore, lifecycle);
 }
