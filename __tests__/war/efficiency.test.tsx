@@ -49,9 +49,10 @@ describe('Clan efficiency', () => {
     expect(services.share.shareText).toHaveBeenCalledWith(
       [
         'Night Harbor · Last 2 war weeks',
+        'Medals per deck · attendance · trend',
         '',
-        '1. Tako · 150 medals per deck · 100% attendance',
-        '2. Quill · 190 medals per deck · 50% attendance',
+        '1. Tako: 150 · 100%',
+        '2. Quill: 190 · 50%',
       ].join('\n'),
     );
   });

@@ -57,12 +57,12 @@ def _read_week(race: PastRace, clan: RaceClan) -> _LoggedWeek:
 
 
 def _build_member(member: GameClanMember, logged_weeks: list[_LoggedWeek]) -> MemberEfficiency:
-    weeks: list[MemberWeek | None] = []
-    has_joined = False
-    for week in logged_weeks:
-        row = week.row_by_tag.get(member.tag)
-        has_joined = has_joined or row is not None
-        weeks.append(_build_member_week(row, week.summary) if has_joined else None)
+    rows = [week.row_by_tag.get(member.tag) for week in logged_weeks]
+    first_index = _find_first_week_index(rows)
+    weeks = [
+        _build_member_week(rows[index], week.summary) if index >= first_index else None
+        for index, week in enumerate(logged_weeks)
+    ]
     return MemberEfficiency(
         tag=member.tag,
         name=member.name,
@@ -74,6 +74,14 @@ def _build_member(member: GameClanMember, logged_weeks: list[_LoggedWeek]) -> Me
         is_low_data=_count_decks(weeks) < MIN_RELIABLE_DECKS,
         weeks=weeks,
     )
+
+
+def _find_first_week_index(rows: list[RaceParticipant | None]) -> int:
+    for index, row in enumerate(rows):
+        if row:
+            # A newcomer without a deck can have joined after the week's last chance to attack.
+            return index + 1 if index > 0 and row.decks_used == 0 else index
+    return len(rows)
 
 
 def _build_member_week(row: RaceParticipant | None, week: WarWeek) -> MemberWeek:

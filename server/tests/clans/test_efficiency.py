@@ -28,6 +28,10 @@ def test_weeks_before_joining_are_blank_and_do_not_lower_attendance():
     assert member.attendance == 0.75
 
 
+def test_joining_week_without_a_deck_is_blank():
+    assert build_member([None, (0, 0), (16, 2400)]).attendance == 1
+
+
 def test_week_without_a_row_after_joining_is_missed():
     assert build_member([(16, 2400), None]).attendance == 0.5
 

@@ -5,9 +5,8 @@ import {useCardCatalog} from '~/api/cards';
 import type {Deck} from '~/domain/deck';
 import {buildDeckLink} from '~/domain/deckLink';
 import {arrangeDeck} from '~/domain/deckSlots';
-import {useServices} from '~/services/servicesContext';
+import {useShareText} from '~/hooks/useShareText';
 import {IconButton} from '../ui/iconButton';
-import {showToast} from '../ui/toast';
 
 interface ShareDeckButtonProps {
   deck: Deck;
@@ -21,16 +20,12 @@ export function ShareDeckButton({
   isDisabled,
 }: ShareDeckButtonProps): ReactElement {
   const {t} = useTranslation();
-  const {share} = useServices();
+  const shareText = useShareText();
   const {getCard} = useCardCatalog();
 
   async function shareDeck(): Promise<void> {
     const link = buildDeckLink(arrangeDeck(deck, getCard));
-    try {
-      await share.shareText(t('decks.detail.shareText', {name, link}));
-    } catch {
-      showToast({tone: 'error', title: t('decks.detail.shareFailed')});
-    }
+    await shareText(t('decks.detail.shareText', {name, link}));
   }
 
   return (

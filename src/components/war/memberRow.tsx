@@ -37,7 +37,8 @@ export const MemberRow = memo(function MemberRowContent({
   const isLinkedPlayer = useLinkedTag() === member.tag;
   const details = joinDetails(
     'role' in member && formatRole(member.role),
-    t('war.member.medals', {count: member.fame}),
+    (kind !== 'exempt' || member.fame > 0) &&
+      t('war.member.medals', {count: member.fame}),
   );
   const seen = lastSeen && t('war.member.seen', {time: lastSeen});
 

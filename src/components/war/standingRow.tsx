@@ -54,17 +54,17 @@ export function StandingRow({
           {standing.name}
         </AppText>
         <Row gap="xs" style={styles.progress}>
+          {!isColosseum && (
+            <AppText variant="caption" color={color} style={styles.fame}>
+              {formatCount(standing.fame)}
+            </AppText>
+          )}
           <ProgressBar
             progress={standing.fame / maxFame}
             color={isOwnClan ? 'gold' : 'blue'}
             height={9}
             style={styles.fill}
           />
-          {!isColosseum && (
-            <AppText variant="caption" color={color} style={styles.fame}>
-              {formatCount(standing.fame)}
-            </AppText>
-          )}
         </Row>
       </View>
       {standing.hasFinished ? (
@@ -98,5 +98,5 @@ export function StandingRow({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   progress: {minHeight: 16},
-  fame: {minWidth: 40, textAlign: 'right'},
+  fame: {minWidth: 40},
 });

@@ -49,7 +49,7 @@ export function formatAttendance({attendance}: MemberEfficiency): string {
       });
 }
 
-/** "Marlow · 182 per deck · 94% attendance · trend +6". */
+/** "Marlow · 182 medals per deck · 94% attendance · trend +6". */
 export function describeEfficiency(member: MemberEfficiency): string {
   const {medalsPerDeck, trend} = member;
   return joinDetails(
@@ -76,6 +76,18 @@ export function buildEfficiencyText(
   );
   const lines = sortByEfficiency(efficiency.items, order)
     .filter(member => member.attendance !== null)
-    .map((member, index) => `${index + 1}. ${describeEfficiency(member)}`);
-  return [title, '', ...lines].join('\n');
+    .map((member, index) => `${index + 1}. ${formatSharedRow(member)}`);
+  return [title, i18n.t('war.efficiency.legend'), '', ...lines].join('\n');
+}
+
+function formatSharedRow(member: MemberEfficiency): string {
+  const figures = joinDetails(
+    formatDecimal(member.medalsPerDeck, 0),
+    formatPercent(member.attendance, 0),
+    member.trend !== null && formatSigned(member.trend, 0),
+    member.medalsPerDeck !== null &&
+      member.isLowData &&
+      i18n.t('common.lowData'),
+  );
+  return `${isolateName(member.name)}: ${figures}`;
 }

@@ -140,6 +140,7 @@ export const war = {
     attendanceShare: '{{percent}} attendance',
     perDeck: '{{medals}} medals per deck',
     trendChange: 'trend {{change}}',
+    legend: 'Medals per deck · attendance · trend',
     newMember: 'No finished week yet',
     weekDetail: '{{used}} of {{total}} decks',
     chart: 'Medals per deck by week',
