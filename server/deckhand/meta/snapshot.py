@@ -18,8 +18,8 @@ from deckhand.meta.rollups.deck_index import NOT_FOUND
 from deckhand.meta.rollups.modes import ModeStatistics
 from deckhand.meta.schemas import LevelEstimate, MetaContext, MetaDeckList
 from deckhand.meta.win_rates import LOSS, OUTCOME_COUNT, WIN, Outcomes, shrink_win_rate
-from deckhand.win_model.model import WinModel
-from deckhand.win_model.vocabulary import CardVocabulary
+from deckhand.win_model.model import FloatArray, WinModel
+from deckhand.win_model.vocabulary import CardIndexes, CardVocabulary
 
 
 @dataclass(frozen=True)
@@ -68,30 +68,25 @@ class MetaSnapshot:
 
     def get_deck_outcomes(self, mode: MetaMode, card_ids: Sequence[int]) -> Outcomes:
         """Return the wins, losses and draws of any eight cards in the period."""
-        decks = self.modes[mode].decks
-        [row] = decks.find_rows(self.vocabulary.get_indexes([card_ids]))
-        if row == NOT_FOUND:
-            return np.zeros(OUTCOME_COUNT, dtype=np.int32)
-        return np.asarray(decks.outcomes[row])
+        return np.asarray(self._get_outcomes(mode, self.vocabulary.get_indexes([card_ids]))[0])
 
     def predict_field_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
         """Return the modelled win rate against the mode's opponents, centred on its average."""
-        statistics = self.modes[mode]
-        battle_count = max(statistics.battle_count, 1)
-        opponent_usage = statistics.cards.opponent_battles / battle_count
-        terms = self.win_model.calculate_field_terms(opponent_usage)
-        mean_deck_term = terms[:-1] @ statistics.cards.battles / battle_count
-        deck_term = terms[self.vocabulary.get_indexes(card_ids)].sum()
-        return float(expit(logit(statistics.average_win_rate) + deck_term - mean_deck_term))
+        decks = self.vocabulary.get_indexes([card_ids])
+        return float(self._predict_field_win_rates(mode, decks)[0])
 
     def estimate_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
-        """Shrink the record toward the average or, for an unlisted deck, toward the model."""
-        outcomes = self.get_deck_outcomes(mode, card_ids)
-        if outcomes.sum() >= self.min_battles:
-            prior = self.modes[mode].average_win_rate
-        else:
-            prior = self.predict_field_win_rate(mode, card_ids)
-        return shrink_win_rate(float(outcomes[WIN]), float(outcomes[LOSS]), prior)
+        return float(self.estimate_win_rates(mode, self.vocabulary.get_indexes([card_ids]))[0])
+
+    def estimate_win_rates(self, mode: MetaMode, decks: CardIndexes) -> FloatArray:
+        """Shrink each record toward the average or, for an unlisted deck, toward the model."""
+        outcomes = self._get_outcomes(mode, decks).astype(np.float64)
+        priors = np.where(
+            outcomes.sum(axis=1) >= self.min_battles,
+            self.modes[mode].average_win_rate,
+            self._predict_field_win_rates(mode, decks),
+        )
+        return shrink_win_rate(outcomes[:, WIN], outcomes[:, LOSS], priors)
 
     def estimate_at_levels(
         self, mode: MetaMode, card_ids: Sequence[int], *, mean_level: float, trophies: int
@@ -111,3 +106,19 @@ class MetaSnapshot:
             opponent_level=opponent_level,
             level_gap=level_gap,
         )
+
+    def _get_outcomes(self, mode: MetaMode, decks: CardIndexes) -> Outcomes:
+        index = self.modes[mode].decks
+        rows = index.find_rows(decks)
+        outcomes = np.zeros((len(decks), OUTCOME_COUNT), dtype=np.int32)
+        outcomes[rows != NOT_FOUND] = index.outcomes[rows[rows != NOT_FOUND]]
+        return outcomes
+
+    def _predict_field_win_rates(self, mode: MetaMode, decks: CardIndexes) -> FloatArray:
+        statistics = self.modes[mode]
+        battle_count = max(statistics.battle_count, 1)
+        opponent_usage = statistics.cards.opponent_battles / battle_count
+        terms = self.win_model.calculate_field_terms(opponent_usage)
+        mean_deck_term = terms[:-1] @ statistics.cards.battles / battle_count
+        deck_terms = terms[decks].sum(axis=1)
+        return np.asarray(expit(logit(statistics.average_win_rate) + deck_terms - mean_deck_term))

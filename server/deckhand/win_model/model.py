@@ -112,7 +112,11 @@ class WinModel:
         )
 
     def adjust_for_levels(self, win_rate: float, level_gap: float) -> float:
-        return float(expit(logit(win_rate) + self._calculate_level_terms(level_gap)))
+        return float(self.adjust_rates_for_levels(win_rate, level_gap))
+
+    def adjust_rates_for_levels(self, win_rates: ArrayLike, level_gaps: ArrayLike) -> FloatArray:
+        log_odds = logit(np.asarray(win_rates, dtype=np.float64))
+        return np.asarray(expit(log_odds + self._calculate_level_terms(level_gaps)))
 
     def calculate_field_terms(self, opponent_usage: FloatArray) -> FloatArray:
         """Return each card's term against opponents who play each card at `opponent_usage`."""
