@@ -15,7 +15,7 @@ describe('Clan efficiency', () => {
     ['free', /Unlock/],
     ['expired', /Renew/],
   ])(
-    'leads a %s user to the paywall without a request',
+    'leads the %s user to the paywall without a request',
     async (tier, label) => {
       const {server} = await openEfficiency(tier);
 

@@ -26,10 +26,7 @@ export function MemberList({status, groups}: MemberListProps): ReactElement {
   const {decksUsedToday = 0, decksLeftToday = 0} =
     findOwnStanding(status) ?? {};
   const deckSummary = isScoringDay(status)
-    ? t('war.groups.decksUsed', {
-        used: decksUsedToday,
-        total: decksUsedToday + decksLeftToday,
-      })
+    ? t('war.groups.decksLeft', {count: decksLeftToday})
     : t('war.groups.decksPlayed', {count: decksUsedToday});
   const kinds = MEMBER_GROUP_KINDS.filter(kind => groups[kind].length > 0);
   const {formerParticipants} = status;
