@@ -12,7 +12,8 @@ export const colors = {
   backdrop: 'rgba(4, 10, 26, 0.78)',
   shadow: 'rgba(0, 0, 0, 0.35)',
   gloss: 'rgba(255, 255, 255, 0.45)',
-  transparent: 'transparent',
+  // Android reads `transparent` (0x00000000) as an unset text colour, and draws black.
+  transparent: 'rgba(255, 255, 255, 0)',
 
   woodOutline: '#4A1F03',
   woodHighlight: '#B95A12',

@@ -20,6 +20,9 @@ import {TabNavigator} from './tabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// By default, iOS 26 goes back on a swipe from anywhere, which includes a drag on a chart.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const stackScreens = {
   ...accountScreens,
   ...advisorScreens,
@@ -42,7 +45,7 @@ export function RootNavigator(): ReactElement {
   useTiltAlerts();
 
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {hasFinishedOnboarding ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

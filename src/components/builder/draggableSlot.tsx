@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -89,17 +89,20 @@ export function DraggableSlot({
     };
   });
 
+  // The detector is a native view that hit-tests by layout, so it has to move with the card.
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={[styles.slot, positionStyle]}>
-        <ScalePressable
-          aria-label={accessibilityLabel}
-          accessibilityHint={accessibilityHint}
-          onPress={() => hasDragged.get() || onPress()}>
-          {children}
-        </ScalePressable>
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View style={[styles.slot, positionStyle]}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View>
+          <ScalePressable
+            aria-label={accessibilityLabel}
+            accessibilityHint={accessibilityHint}
+            onPress={() => hasDragged.get() || onPress()}>
+            {children}
+          </ScalePressable>
+        </View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 
