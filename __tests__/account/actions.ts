@@ -1,14 +1,7 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {FAKE_EMAIL, FAKE_PASSWORD} from '../../dev/fakeServer/accountRoutes';
-
-/** Presses the last match, which is the dialog's button when a row has the same name. */
-export async function pressButton(name) {
-  const buttons = await screen.findAllByRole('button', {name});
-  await fireEventAsync.press(buttons.at(-1));
-  // Navigation that follows a request happens in a later macrotask.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
-}
+import {pressButton} from '../../dev/testing/actions';
 
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);

@@ -3,9 +3,10 @@ import {isProEntitlement} from '~/domain/entitlement';
 import {useAccountStore} from '~/store/accountStore';
 import {buildFakeClaim} from '../../dev/fakeBilling';
 import {FAKE_ACCOUNT_ID} from '../../dev/fakeServer/accountRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, restartApp, setOnline} from '../../dev/testing/renderApp';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
-import {getRouteName, pressButton, submitCredentials} from './actions';
+import {getRouteName, submitCredentials} from './actions';
 
 const PAYWALL = {route: ['Paywall']};
 

@@ -11,9 +11,10 @@ import {
   FAKE_PLAYER_TAGS,
   SAMPLE_PROFILE,
 } from '../../dev/fakeServer/playersRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, restartApp} from '../../dev/testing/renderApp';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
-import {findRequests, getRouteName, pressButton} from './actions';
+import {findRequests, getRouteName} from './actions';
 
 const playerTag = FAKE_PLAYER_TAGS.member;
 const SETTINGS = {playerTag, route: ['Settings']};

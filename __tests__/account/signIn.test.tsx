@@ -1,12 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {useAccountStore} from '~/store/accountStore';
 import {FAKE_EMAIL, FAKE_RESET_CODE} from '../../dev/fakeServer/accountRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp} from '../../dev/testing/renderApp';
 import {
   fillField,
   findRequests,
   getRouteName,
-  pressButton,
   submitCredentials,
 } from './actions';
 

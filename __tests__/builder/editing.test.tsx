@@ -4,10 +4,10 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {getSampleCardIds} from '../../dev/fakeServer/sampleDecks';
+import {pressButton} from '../../dev/testing/actions';
 import {
   BUILDER_ROUTE as route,
   getDraftNames,
-  pressButton,
   seedDraft,
 } from '../../dev/testing/builderHelpers';
 import {renderApp, restartApp, setOnline} from '../../dev/testing/renderApp';

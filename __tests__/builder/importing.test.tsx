@@ -1,10 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildDeckLink} from '~/domain/deckLink';
 import {LOG_BAIT} from '../../dev/fakeServer/sampleDecks';
+import {pressButton} from '../../dev/testing/actions';
 import {
   BUILDER_ROUTE as route,
   getDraftNames,
-  pressButton,
   seedDraft,
 } from '../../dev/testing/builderHelpers';
 import {renderApp} from '../../dev/testing/renderApp';

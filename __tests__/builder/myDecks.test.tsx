@@ -1,11 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {useSavedDecksStore} from '~/store/savedDecksStore';
-import {
-  BUILDER_ROUTE,
-  pressButton,
-  seedDraft,
-} from '../../dev/testing/builderHelpers';
+import {pressButton} from '../../dev/testing/actions';
+import {BUILDER_ROUTE, seedDraft} from '../../dev/testing/builderHelpers';
 import {renderApp, restartApp, setOnline} from '../../dev/testing/renderApp';
 
 const DECK_NAME = 'Hog Rider 2.6';

@@ -4,10 +4,10 @@ import {
   createSuggestionList,
 } from '../../dev/fakeServer/builderRoutes';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
+import {pressButton} from '../../dev/testing/actions';
 import {
   BUILDER_ROUTE as route,
   getDraftNames,
-  pressButton,
   seedDraft,
 } from '../../dev/testing/builderHelpers';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';

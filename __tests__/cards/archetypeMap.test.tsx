@@ -13,6 +13,7 @@ import {
 import {navigationRef} from '~/navigation/navigationRef';
 import {SAMPLE_ARCHETYPE_LIST} from '../../dev/fakeServer/cardsRoutes';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';
 
 function openMap(options = {}) {
@@ -35,10 +36,6 @@ async function tapLabel(name) {
       {state: State.ACTIVE, x: translateX + 8, y: translateY + 8},
     ]),
   );
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 async function filterByCard(name) {

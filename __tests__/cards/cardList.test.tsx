@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, restartApp, setOnline} from '../../dev/testing/renderApp';
 
 async function openCards() {
@@ -18,10 +19,6 @@ function getRowTitles() {
   return screen
     .getAllByTestId('usageRowTitle')
     .map(title => title.props.children);
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 describe('Cards', () => {

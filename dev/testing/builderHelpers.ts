@@ -1,4 +1,3 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
 import {bundledCatalog} from '~/assets/bundledCatalog';
 import {createDraft} from '~/domain/deckDraft';
 import {useBuilderStore} from '~/store/builderStore';
@@ -16,8 +15,4 @@ export function getDraftNames() {
   return useBuilderStore
     .getState()
     .draft.slots.map(card => card && bundledCatalog.getCard(card.cardId).name);
-}
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }

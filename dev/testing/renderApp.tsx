@@ -12,7 +12,15 @@ import {resetStoresInMemory} from '~/store/persistedStores';
 import {useProfileStore} from '~/store/profileStore';
 import App from '../../App';
 import {createFakeServer} from '../fakeServer/createFakeServer';
+import {flushMacrotask} from './actions';
 import {createFakeServices} from './fakeServices';
+
+// A garbage-collection timer would keep Jest's process alive for five minutes.
+const {queries, mutations} = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: {...queries, gcTime: Infinity},
+  mutations: {...mutations, gcTime: Infinity},
+});
 
 afterEach(async () => {
   await cleanupAsync();
@@ -43,8 +51,7 @@ export async function renderApp({
 
 /** Discards everything in memory and starts the app again from its storage. */
 export async function restartApp(services) {
-  // The query cache is persisted in a later macrotask.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  await flushMacrotask();
   await cleanupAsync();
   queryClient.clear();
   resetStoresInMemory();

@@ -1,4 +1,4 @@
-import {configure} from '@testing-library/react-native';
+import {act, configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -11,6 +11,25 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Queries, lists and the tab bar update state from timers, which can fire between a test's own
+// `act` calls. `requestAnimationFrame` is built on `setTimeout` here.
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = global[name];
+  global[name] = (callback, delay, ...args) =>
+    startTimer(() => runInAct(() => callback(...args)), delay);
+}
+
+function runInAct(callback) {
+  // `waitFor` clears the flag, and expects updates outside `act` meanwhile.
+  if (global.IS_REACT_ACT_ENVIRONMENT) {
+    act(() => {
+      callback();
+    });
+  } else {
+    callback();
+  }
+}
 
 setUpTests();
 configure({asyncUtilTimeout: 15_000});
