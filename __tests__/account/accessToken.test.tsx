@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {ACCESS_TOKEN_KEY} from '~/api/accessToken';
+import {signOut} from '~/api/auth';
 import {callApi} from '~/api/client';
 import {useAccountStore} from '~/store/accountStore';
 import {
   addAccountRoutes,
   INSTALLATION_TOKEN,
 } from '../../dev/fakeServer/accountRoutes';
+import {flushMacrotask} from '../../dev/testing/actions';
 import {renderApp, restartApp} from '../../dev/testing/renderApp';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
 import {findRequests, getRouteName, submitCredentials} from './actions';
@@ -57,6 +59,35 @@ describe('access token', () => {
     await submitCredentials('Sign in');
 
     await waitFor(() => expect(getRouteName()).toBe('Credits'));
+  });
+
+  it('keeps the explanation when concurrent requests find the session ended', async () => {
+    const {server} = await renderAppAs('pro');
+    server.replyWithError('get', '/me', 401, 'invalid_token');
+    const requestAccount = () => callApi('get', '/me', {});
+
+    await act(() => Promise.allSettled([requestAccount(), requestAccount()]));
+
+    expect(screen.getByText('You were signed out')).toBeTruthy();
+  });
+
+  it('does not open sign-in when signing out of an expired session', async () => {
+    const {server} = await renderAppAs('pro', {route: ['Credits']});
+    server.replyWithError('post', '/auth/logout', 401, 'invalid_token');
+
+    await act(signOut);
+    await flushMacrotask();
+
+    expect(getRouteName()).toBe('Credits');
+  });
+
+  it('starts signed out when the keychain cannot be read', async () => {
+    const {services} = await renderAppAs('pro');
+    services.secrets.getSecret = () => Promise.reject(new Error('Key lost'));
+
+    await restartApp(services);
+
+    expect(useAccountStore.getState().account).toBeNull();
   });
 
   it('starts signed in without waiting for the server', async () => {

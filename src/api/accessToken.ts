@@ -18,7 +18,8 @@ export function getAccessToken(): string | null {
 
 export async function loadAccessToken(storage: SecretStorage): Promise<void> {
   secrets = storage;
-  accessToken = await secrets.getSecret(ACCESS_TOKEN_KEY);
+  // Android rejects every read once its keystore has lost the key; that must not block startup.
+  accessToken = await secrets.getSecret(ACCESS_TOKEN_KEY).catch(() => null);
   // A reinstall keeps only the keychain; a backup restored on a new phone keeps only the store.
   if (useAccountStore.getState().hasToken !== (accessToken !== null)) {
     await deleteAccessToken();

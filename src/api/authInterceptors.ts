@@ -47,6 +47,9 @@ async function handleRefusal(error: unknown): Promise<unknown> {
     throw error;
   }
   const {config, data} = error.response;
+  if (config.attachedToken === undefined) {
+    throw error;
+  }
   const isTokenCurrent = config.attachedToken === getAccessToken();
   const isSignedIn = useAccountStore.getState().account !== null;
 
@@ -54,12 +57,15 @@ async function handleRefusal(error: unknown): Promise<unknown> {
     if (isTokenCurrent) {
       await registerInstallation();
     }
-    return httpClient.request({...config, isRetry: true});
-  }
-  if (error.response.status === 401 && isTokenCurrent) {
-    if (data?.code === 'sign_in_required' || data?.code === 'invalid_token') {
-      await redirectToSignIn(isSignedIn);
+    // There is no token if a concurrent request has just ended the session.
+    if (getAccessToken() !== null) {
+      return httpClient.request({...config, isRetry: true});
     }
+  }
+  const needsSignIn =
+    data?.code === 'sign_in_required' || data?.code === 'invalid_token';
+  if (needsSignIn && isTokenCurrent) {
+    await redirectToSignIn(isSignedIn);
   }
   if (data?.code === 'pro_required') {
     queryClient.invalidateQueries({queryKey: ACCOUNT_QUERY_KEY});

@@ -12,7 +12,8 @@ const WHITESPACE = /[\s\u200B-\u200D\u2060]/g;
 const email = Joi.string()
   .replace(/[\u200B-\u200D\u2060]/g, '')
   .trim()
-  .lowercase()
+  // Joi's `lowercase` uses the phone's locale, in which Turkish turns "I" into a dotless letter.
+  .custom((value: string) => value.toLowerCase())
   .email({tlds: false})
   .messages({'string.empty': 'emailRequired', 'string.email': 'emailInvalid'});
 
