@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, screen} from '@testing-library/react-native';
+import {focusManager} from '@tanstack/react-query';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {useProfileStore} from '~/store/profileStore';
 import {renderApp, restartApp} from '../dev/testing/renderApp';
 
@@ -19,6 +20,18 @@ describe('phone storage', () => {
     await restartApp(services);
 
     expect(await AsyncStorage.getItem('profile.damaged')).toBe('{"state":');
+  });
+
+  it('deletes an unusable cached response when the app leaves the foreground', async () => {
+    await renderApp();
+    await AsyncStorage.setItem('queryCache-old', '{"state":');
+
+    await act(async () => focusManager.setFocused(false));
+    await act(async () => focusManager.setFocused(undefined));
+
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('queryCache-old')).toBeNull(),
+    );
   });
 
   it('tells the player when a write fails', async () => {

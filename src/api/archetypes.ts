@@ -6,7 +6,7 @@ import {getOfflinePersister} from './queryClient';
 import type {ArchetypeList} from './schema';
 
 export function useArchetypes(mode: MetaMode): UseQueryResult<ArchetypeList> {
-  return useQuery<ArchetypeList>({
+  return useQuery({
     queryKey: ['archetypes', mode],
     queryFn: ({signal}) =>
       callApi('get', '/meta/archetypes', {query: {mode}, signal}),

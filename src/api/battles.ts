@@ -44,12 +44,12 @@ export function useBattleSync({
   isPolling = false,
 } = {}): UseQueryResult<BattleSync> {
   const playerTag = useLinkedTag();
-  return useQuery<BattleSync>({
+  return useQuery({
     queryKey: ['battleSync', playerTag],
     queryFn: playerTag
       ? ({client, signal}) => syncBattles(client, playerTag, signal)
       : skipToken,
-    persister: getOfflinePersister<BattleSync>(),
+    persister: getOfflinePersister(),
     refetchInterval: isPolling && POLL_INTERVAL_MS,
     refetchOnWindowFocus: 'always',
   });

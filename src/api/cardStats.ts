@@ -6,7 +6,7 @@ import {getOfflinePersister} from './queryClient';
 import type {CardDailyList, CardDetail, CardStatList} from './schema';
 
 export function useCardStats(mode: MetaMode): UseQueryResult<CardStatList> {
-  return useQuery<CardStatList>({
+  return useQuery({
     queryKey: ['cardStats', mode],
     queryFn: ({signal}) =>
       callApi('get', '/meta/cards', {query: {mode}, signal}),
@@ -19,7 +19,7 @@ export function useCardDetail(
   cardId: number,
   mode: MetaMode,
 ): UseQueryResult<CardDetail> {
-  return useQuery<CardDetail>({
+  return useQuery({
     queryKey: ['cardDetail', cardId, mode],
     queryFn: ({signal}) =>
       callApi('get', '/cards/{id}', {
@@ -36,7 +36,7 @@ export function useCardDaily(
   cardId: number,
   mode: MetaMode,
 ): UseQueryResult<CardDailyList> {
-  return useQuery<CardDailyList>({
+  return useQuery({
     queryKey: ['cardDaily', cardId, mode],
     queryFn: ({signal}) =>
       callApi('get', '/cards/{id}/daily', {

@@ -10,7 +10,6 @@ import {bundledCatalog, extendBundledCatalog} from '~/assets/bundledCatalog';
 import type {CardCatalog} from '~/domain/cardCatalog';
 import {callApi} from './client';
 import {getOfflinePersister} from './queryClient';
-import type {CardList} from './schema';
 
 // Every card tile reads the catalogue, and a context is much cheaper than a query observer per tile.
 const CardCatalogContext = createContext(bundledCatalog);
@@ -18,11 +17,7 @@ const CardCatalogContext = createContext(bundledCatalog);
 export function CardCatalogProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const {data: catalog = bundledCatalog} = useQuery<
-    CardList,
-    Error,
-    CardCatalog
-  >({
+  const {data: catalog = bundledCatalog} = useQuery({
     queryKey: ['cardCatalog'],
     queryFn: ({signal}) => callApi('get', '/cards', {signal}),
     select: extendBundledCatalog,

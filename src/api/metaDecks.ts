@@ -61,7 +61,7 @@ export function useDeckDetail(
   deckKey: string | null,
   mode: MetaMode,
 ): UseQueryResult<MetaDeckDetail> {
-  return useQuery<MetaDeckDetail>({
+  return useQuery({
     queryKey: ['deckDetail', deckKey, mode],
     queryFn:
       deckKey === null

@@ -8,7 +8,7 @@ import type {PlayerProfile} from './schema';
 export function usePlayerProfile(
   tag: string | null,
 ): UseQueryResult<PlayerProfile> {
-  return useQuery<PlayerProfile>({
+  return useQuery({
     queryKey: ['playerProfile', tag],
     queryFn:
       tag === null

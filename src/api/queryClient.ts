@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
-import {QueryClient, type QueryPersister} from '@tanstack/react-query';
+import {focusManager, QueryClient} from '@tanstack/react-query';
 import {milliseconds} from 'date-fns/milliseconds';
 
 /** Increment when a persisted response changes shape; older entries are then discarded. */
@@ -35,12 +35,23 @@ const storagePersister = experimental_createQueryPersister({
 });
 
 /** Pass `persister: getOfflinePersister()` to a query whose response must be available offline. */
-export function getOfflinePersister<Data>(): QueryPersister<Data> {
+export function getOfflinePersister(): typeof storagePersister.persisterFn {
   return storagePersister.persisterFn;
 }
 
-export function deleteExpiredCacheEntries(): Promise<void> {
-  return storagePersister.persisterGc();
+/**
+ * Deletes expired entries when the app next leaves the foreground, since that parses every entry
+ * and would delay the first screen. Returns a function that cancels the cleanup.
+ */
+export function scheduleCacheCleanup(): () => void {
+  const unsubscribe = focusManager.subscribe(isFocused => {
+    if (!isFocused) {
+      unsubscribe();
+      // Expired entries are also dropped when read, so a failed cleanup only costs space.
+      storagePersister.persisterGc().catch(() => {});
+    }
+  });
+  return unsubscribe;
 }
 
 export async function clearResponseCache(): Promise<void> {

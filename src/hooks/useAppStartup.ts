@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import {configureHttpClient} from '~/api/client';
 import {subscribeToDeviceState} from '~/api/deviceState';
-import {deleteExpiredCacheEntries} from '~/api/queryClient';
+import {scheduleCacheCleanup} from '~/api/queryClient';
 import {restoreAccount} from '~/api/restoreAccount';
 import {useServices} from '~/services/servicesContext';
 import {hydrateStores} from '~/store/persistedStores';
@@ -18,11 +18,10 @@ export function useAppStartup(): boolean {
     subscribeToDeviceState();
     hydrateStores()
       .then(() => restoreAccount(services))
-      .then(() => setIsReady(true), showBoundary)
-      .then(deleteExpiredCacheEntries)
-      // Expired entries are also dropped when read, so a failed cleanup only costs space.
-      .catch(() => {});
+      .then(() => setIsReady(true), showBoundary);
   }, [services, showBoundary]);
+
+  useEffect(scheduleCacheCleanup, []);
 
   return isReady;
 }

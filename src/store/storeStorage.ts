@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Toast from 'react-native-toast-message';
 import type {PersistStorage} from 'zustand/middleware';
+import {showToast} from '~/components/ui/toast';
 import {i18n} from '~/i18n/i18n';
 
 export function createStoreStorage<State>(): PersistStorage<State> {
@@ -23,10 +23,10 @@ export function createStoreStorage<State>(): PersistStorage<State> {
         await AsyncStorage.setItem(key, JSON.stringify(value));
       } catch {
         // The state stays in memory, and the store's next write includes it.
-        Toast.show({
-          type: 'error',
-          text1: i18n.t('storage.writeFailedTitle'),
-          text2: i18n.t('storage.writeFailedBody'),
+        showToast({
+          tone: 'error',
+          title: i18n.t('storage.writeFailedTitle'),
+          message: i18n.t('storage.writeFailedBody'),
         });
       }
     },
