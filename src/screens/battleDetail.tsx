@@ -1,10 +1,9 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BattleExplanation} from '~/components/battles/battleExplanation';
+import {MissingBattleState} from '~/components/battles/missingBattleState';
 import {Button} from '~/components/ui/button';
-import {EmptyState} from '~/components/ui/emptyState';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
 import {Skeleton} from '~/components/ui/skeleton';
@@ -56,16 +55,7 @@ export function BattleDetailScreen(): ReactElement {
           loadedBattle ? (
             <BattleExplanation battle={loadedBattle} />
           ) : (
-            <EmptyState
-              icon={SearchX}
-              title={t('session.battle.missingTitle')}
-              message={t('session.battle.missingBody')}
-              action={{
-                label: t('session.battle.goBack'),
-                onPress: navigation.goBack,
-                variant: 'blue',
-              }}
-            />
+            <MissingBattleState />
           )
         }
       </QueryView>

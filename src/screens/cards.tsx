@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCardCatalog} from '~/api/cards';
@@ -6,7 +5,7 @@ import {useCardStats} from '~/api/cardStats';
 import {CardListControls} from '~/components/cardStats/cardListControls';
 import {MetaStamp} from '~/components/cardStats/metaStamp';
 import {UsageRow} from '~/components/cardStats/usageRow';
-import {EmptyState} from '~/components/ui/emptyState';
+import {NoCardMatchState} from '~/components/cards/noCardMatchState';
 import {InfoButton} from '~/components/ui/infoButton';
 import {ModeBar} from '~/components/ui/modeBar';
 import {Screen} from '~/components/ui/screen';
@@ -79,15 +78,10 @@ export function CardsScreen(): ReactElement {
           />
         )}
         empty={
-          <EmptyState
-            icon={SearchX}
-            title={t('decks.picker.noMatch')}
-            action={{
-              label: t('decks.picker.showAll'),
-              variant: 'blue',
-              onPress: () =>
-                setOptions({...DEFAULT_OPTIONS, order: options.order}),
-            }}
+          <NoCardMatchState
+            onShowAll={() =>
+              setOptions({...DEFAULT_OPTIONS, order: options.order})
+            }
           />
         }
       />

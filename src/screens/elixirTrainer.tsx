@@ -1,8 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MissingBattleState} from '~/components/battles/missingBattleState';
 import {BattleTrainer} from '~/components/trainer/battleTrainer';
-import {EmptyState} from '~/components/ui/emptyState';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
 import {useBattle} from '~/hooks/useBattle';
@@ -18,15 +17,7 @@ export function ElixirTrainerScreen(): ReactElement {
   }
   return (
     <Screen title={t('trainer.title')}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title={t('session.battle.missingTitle')}
-            message={t('session.battle.missingBody')}
-          />
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => <MissingBattleState />}</QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '~/components/ui/button';
-import {Dialog} from '~/components/ui/dialog';
+import {InfoDialog} from '~/components/ui/infoDialog';
 import type {Checkout} from '~/hooks/useCheckout';
 
 interface CheckoutDialogProps {
@@ -17,19 +16,11 @@ export function CheckoutDialog({
     return null;
   }
   return (
-    <Dialog
+    <InfoDialog
       isVisible
       title={t(`account.outcomes.${problem}.title`)}
       message={t(`account.outcomes.${problem}.message`)}
       onClose={dismissProblem}
-      actions={
-        <Button
-          isFlexible
-          variant="blue"
-          label={t('common.gotIt')}
-          onPress={dismissProblem}
-        />
-      }
     />
   );
 }

@@ -1,13 +1,12 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDeckDetail} from '~/api/metaDecks';
 import {useLinkedProfile} from '~/api/players';
 import {MatchupsPanel} from '~/components/deckDetail/matchupsPanel';
 import {PlayerLevelsPanel} from '~/components/deckDetail/playerLevelsPanel';
-import {Banner} from '~/components/ui/banner';
 import {Button} from '~/components/ui/button';
 import {DataStamp} from '~/components/ui/dataStamp';
+import {OfflineBanner} from '~/components/ui/offlineBanner';
 import {QueryView} from '~/components/ui/queryView';
 import {Skeleton, SkeletonRows} from '~/components/ui/skeleton';
 import {getDeckKey, type Deck, type MetaMode} from '~/domain/deck';
@@ -37,14 +36,7 @@ export function DeckOutlook({
   const query = useDeckDetail(getDeckKey(deck), mode);
 
   if (!isOnline && query.data === undefined) {
-    return (
-      <Banner
-        tone="notice"
-        icon={WifiOff}
-        title={t('common.offlineTitle')}
-        message={t('builder.outlook.offline')}
-      />
-    );
+    return <OfflineBanner message={t('builder.outlook.offline')} />;
   }
   return (
     <>

@@ -1,9 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '~/components/ui/banner';
 import {EmptyState} from '~/components/ui/emptyState';
+import {OfflineBanner} from '~/components/ui/offlineBanner';
 import {QueryView, type QueryState} from '~/components/ui/queryView';
 import {useIsOnline} from '~/hooks/useIsOnline';
 
@@ -19,14 +18,7 @@ export function SuggestionsPlaceholder({
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return (
-      <Banner
-        tone="notice"
-        icon={WifiOff}
-        title={t('common.offlineTitle')}
-        message={t('builder.suggestions.offlineMessage')}
-      />
-    );
+    return <OfflineBanner message={t('builder.suggestions.offlineMessage')} />;
   }
   return (
     <QueryView query={query}>

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '~/components/ui/chip';
+import {CardCategoryChips} from '~/components/cards/cardCategoryChips';
+import {ChipRow} from '~/components/ui/chip';
 import {SearchField} from '~/components/ui/searchField';
 import {SortChips} from '~/components/ui/sortChips';
-import {CARD_CATEGORIES} from '~/domain/cardCategories';
 import type {CardListOptions} from '~/domain/cardList';
 
 const SORT_OPTIONS = [
@@ -30,16 +30,10 @@ export function CardListControls({
         onChangeText={searchText => onChange({...options, searchText})}
         placeholder={t('decks.picker.search')}
       />
-      <ChipRow>
-        {CARD_CATEGORIES.map(category => (
-          <Chip
-            key={category}
-            label={t(`decks.picker.categories.${category}`)}
-            isSelected={category === options.category}
-            onPress={() => onChange({...options, category})}
-          />
-        ))}
-      </ChipRow>
+      <CardCategoryChips
+        selectedCategory={options.category}
+        onChange={category => onChange({...options, category})}
+      />
       <ChipRow>
         <SortChips
           options={SORT_OPTIONS.map(option => ({

@@ -1,5 +1,4 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {
   type ReactElement,
   type ReactNode,
@@ -12,19 +11,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardCatalog} from '~/api/cards';
 import type {Card} from '~/api/schema';
-import {
-  CARD_CATEGORIES,
-  type CardCategory,
-  selectCategory,
-} from '~/domain/cardCategories';
+import {type CardCategory, selectCategory} from '~/domain/cardCategories';
 import {searchCards} from '~/domain/cardSearch';
 import {useMeasuredWidth} from '~/hooks/useMeasuredWidth';
 import {spacing} from '~/theme';
-import {Chip, ChipRow} from '../ui/chip';
-import {EmptyState} from '../ui/emptyState';
 import {SearchField} from '../ui/searchField';
 import {Sheet} from '../ui/sheet';
+import {CardCategoryChips} from './cardCategoryChips';
 import {CardTile, type CardTileState} from './cardTile';
+import {NoCardMatchState} from './noCardMatchState';
 
 const MIN_CELL_WIDTH = 68;
 const CELL_PADDING = 4;
@@ -71,16 +66,7 @@ export function CardPicker({
         onChangeText={setSearchText}
         placeholder={t('decks.picker.search')}
       />
-      <ChipRow>
-        {CARD_CATEGORIES.map(each => (
-          <Chip
-            key={each}
-            label={t(`decks.picker.categories.${each}`)}
-            isSelected={each === category}
-            onPress={() => setCategory(each)}
-          />
-        ))}
-      </ChipRow>
+      <CardCategoryChips selectedCategory={category} onChange={setCategory} />
       <View onLayout={handleLayout} style={styles.grid}>
         <FlashList
           ref={listRef}
@@ -100,17 +86,7 @@ export function CardPicker({
               />
             </View>
           )}
-          ListEmptyComponent={
-            <EmptyState
-              icon={SearchX}
-              title={t('decks.picker.noMatch')}
-              action={{
-                label: t('decks.picker.showAll'),
-                variant: 'blue',
-                onPress: showAllCards,
-              }}
-            />
-          }
+          ListEmptyComponent={<NoCardMatchState onShowAll={showAllCards} />}
         />
       </View>
     </View>

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {joinDetails, MISSING_FIGURE} from '~/domain/format';
 import {useMeasuredWidth} from '~/hooks/useMeasuredWidth';
 import {colors, spacing, type ColorName} from '~/theme';
@@ -9,11 +9,11 @@ import {Inset} from '../ui/inset';
 import {Row} from '../ui/row';
 import {computeLineChartLayout, type ChartPoint} from './lineChartLayout';
 import {LinePlot} from './linePlot';
+import {ScrubArea} from './scrubArea';
 
 const ESTIMATED_SIDE_MARGINS = 112;
 const AXIS_WIDTH = 36;
 const TICK_LABEL_HEIGHT = 16;
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface LineChartProps {
   /** Evenly spaced, oldest first. */
@@ -74,8 +74,6 @@ export function LineChart({
       point => point?.label,
     ),
   );
-  const selectTouchedPoint = ({nativeEvent}: GestureResponderEvent): void =>
-    setTouchedIndex(layout.getNearestIndex(nativeEvent.locationX));
 
   return (
     <Inset style={styles.chart}>
@@ -99,22 +97,13 @@ export function LineChart({
             </AppText>
           ))}
         </View>
-        <View
-          accessible
-          role="slider"
-          aria-label={accessibilityLabel}
-          aria-valuetext={joinDetails(figure, description)}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({nativeEvent}) =>
-            setTouchedIndex(
-              index + (nativeEvent.actionName === 'increment' ? 1 : -1),
-            )
-          }
-          onLayout={handleLayout}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={selectTouchedPoint}
-          onResponderMove={selectTouchedPoint}
-          style={[styles.plot, {height}]}>
+        <ScrubArea
+          label={accessibilityLabel}
+          valueText={joinDetails(figure, description)}
+          height={height}
+          onScrub={x => setTouchedIndex(layout.getNearestIndex(x))}
+          onStep={direction => setTouchedIndex(index + direction)}
+          onLayout={handleLayout}>
           <LinePlot
             layout={layout}
             width={width}
@@ -124,7 +113,7 @@ export function LineChart({
             cursorX={layout.getX(index)}
             cursorY={value === null ? undefined : layout.getY(value)}
           />
-        </View>
+        </ScrubArea>
       </Row>
       <Row aria-hidden style={styles.horizontalAxis}>
         {[...axisLabels].map(axisLabel => (
@@ -149,8 +138,6 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   axis: {width: AXIS_WIDTH},
   tick: {position: 'absolute', right: 0},
-  // `box-only` makes this view the touch target, so `locationX` is relative to it.
-  plot: {flex: 1, pointerEvents: 'box-only'},
   horizontalAxis: {
     justifyContent: 'space-between',
     marginLeft: AXIS_WIDTH + spacing.xs,

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getSignColor} from '~/components/battles/battleLabels';
 import {AppText} from '~/components/ui/appText';
-import {Button} from '~/components/ui/button';
-import {Dialog} from '~/components/ui/dialog';
+import {InfoDialog} from '~/components/ui/infoDialog';
 import {Inset} from '~/components/ui/inset';
 import {Row} from '~/components/ui/row';
 import {getScoreColor} from '~/components/ui/scoreRing';
@@ -55,17 +54,7 @@ export function ScoreBreakdownDialog({
   ];
 
   return (
-    <Dialog
-      {...dialogProps}
-      title={t('session.score.title')}
-      actions={
-        <Button
-          isFlexible
-          variant="blue"
-          label={t('common.gotIt')}
-          onPress={dialogProps.onClose}
-        />
-      }>
+    <InfoDialog {...dialogProps} title={t('session.score.title')}>
       <View style={styles.rows}>
         <PointsRow
           label={t('session.score.base')}
@@ -91,7 +80,7 @@ export function ScoreBreakdownDialog({
       <AppText variant="caption" isCentered>
         {t('session.score.sessionRule', {minutes: SESSION_GAP_MINUTES})}
       </AppText>
-    </Dialog>
+    </InfoDialog>
   );
 }
 

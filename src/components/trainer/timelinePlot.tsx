@@ -6,14 +6,14 @@ import {
   Path,
   Rect,
 } from '@shopify/react-native-skia';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {MAX_ELIXIR, ROUND_SECONDS} from '~/domain/trainer/elixirClock';
 import {getElixir, type Round} from '~/domain/trainer/round';
 import type {TrainerResult} from '~/domain/trainer/trainerResult';
 import {colors} from '~/theme';
 
 export const PLOT_HEIGHT = 130;
-export const PLOT_PADDING = 8;
+const PLOT_PADDING = 8;
 
 const SAMPLES_PER_SECOND = 10;
 
@@ -33,13 +33,8 @@ export function TimelinePlot({
     x: getX(seconds),
     y: getY(round, seconds),
   });
-  const linePath = `M${Array.from(
-    {length: ROUND_SECONDS * SAMPLES_PER_SECOND + 1},
-    (_, index) => {
-      const {x, y} = getPoint(index / SAMPLES_PER_SECOND);
-      return `${x.toFixed(1)} ${y.toFixed(1)}`;
-    },
-  ).join('L')}`;
+  // The replay renders ten times a second.
+  const linePath = useMemo(() => buildLinePath(round, width), [round, width]);
 
   return (
     <Canvas style={{width, height: PLOT_HEIGHT}}>
@@ -92,6 +87,16 @@ export function TimelinePlot({
       <Circle c={getPoint(time)} r={5} color={colors.text} />
     </Canvas>
   );
+}
+
+function buildLinePath(round: Round, width: number): string {
+  const stepCount = ROUND_SECONDS * SAMPLES_PER_SECOND;
+  const points = Array.from({length: stepCount + 1}, (_, index) => {
+    const x = (index / stepCount) * width;
+    const y = getY(round, index / SAMPLES_PER_SECOND);
+    return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  });
+  return `M${points.join('L')}`;
 }
 
 function getY(round: Round, time: number): number {

@@ -1,18 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MAX_ELIXIR, ROUND_SECONDS} from '~/domain/trainer/elixirClock';
 import {
   formatRoundTime,
   type TrainerResult,
 } from '~/domain/trainer/trainerResult';
 import {spacing} from '~/theme';
+import {ScrubArea} from '../charts/scrubArea';
 import {AppText} from '../ui/appText';
 import {Row} from '../ui/row';
 import {PLOT_HEIGHT, TimelinePlot} from './timelinePlot';
 
 const AXIS_WIDTH = 18;
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const ADJUST_SECONDS = 5;
 
 interface TimelineScrubberProps {
@@ -30,8 +30,6 @@ export function TimelineScrubber({
   const [width, setWidth] = useState(0);
   const seekWithinRound = (seconds: number): void =>
     onSeek(Math.min(ROUND_SECONDS, Math.max(0, seconds)));
-  const seekToTouch = ({nativeEvent}: GestureResponderEvent): void =>
-    seekWithinRound((nativeEvent.locationX / width) * ROUND_SECONDS);
 
   return (
     <View>
@@ -43,28 +41,19 @@ export function TimelineScrubber({
             </AppText>
           ))}
         </View>
-        <View
-          accessible
-          role="slider"
-          aria-label={t('trainer.result.timeline')}
-          aria-valuetext={formatRoundTime(time)}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({nativeEvent}) =>
-            seekWithinRound(
-              time +
-                (nativeEvent.actionName === 'increment' ? 1 : -1) *
-                  ADJUST_SECONDS,
-            )
+        <ScrubArea
+          label={t('trainer.result.timeline')}
+          valueText={formatRoundTime(time)}
+          height={PLOT_HEIGHT}
+          onScrub={x => seekWithinRound((x / width) * ROUND_SECONDS)}
+          onStep={direction =>
+            seekWithinRound(time + direction * ADJUST_SECONDS)
           }
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={seekToTouch}
-          onResponderMove={seekToTouch}
-          style={styles.plot}>
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}>
           {width > 0 && (
             <TimelinePlot result={result} time={time} width={width} />
           )}
-        </View>
+        </ScrubArea>
       </Row>
       <Row aria-hidden style={styles.timeAxis}>
         {[0, ROUND_SECONDS / 2, ROUND_SECONDS].map(seconds => (
@@ -84,7 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  plot: {flex: 1, height: PLOT_HEIGHT, pointerEvents: 'box-only'},
   timeAxis: {
     justifyContent: 'space-between',
     marginLeft: AXIS_WIDTH + spacing.xs,

@@ -2,9 +2,8 @@ import Info from 'lucide-react-native/icons/info';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from './button';
-import {Dialog} from './dialog';
 import {IconButton} from './iconButton';
+import {InfoDialog} from './infoDialog';
 
 interface InfoButtonProps {
   title: string;
@@ -21,7 +20,6 @@ export function InfoButton({
 }: InfoButtonProps): ReactElement {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = (): void => setIsOpen(false);
 
   return (
     <>
@@ -33,19 +31,11 @@ export function InfoButton({
         onPress={() => setIsOpen(true)}
         style={!isInHeader && styles.inline}
       />
-      <Dialog
+      <InfoDialog
         isVisible={isOpen}
         title={title}
         message={message}
-        onClose={closeDialog}
-        actions={
-          <Button
-            isFlexible
-            variant="blue"
-            label={t('common.gotIt')}
-            onPress={closeDialog}
-          />
-        }
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

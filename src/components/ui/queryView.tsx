@@ -1,11 +1,11 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '~/hooks/useIsOnline';
 import {getErrorMessage} from '~/i18n/getErrorMessage';
 import {Banner} from './banner';
 import {ErrorState} from './errorState';
+import {OfflineBanner} from './offlineBanner';
 import {SkeletonGroup, SkeletonRows} from './skeleton';
 
 export type QueryState<Data = unknown> = Pick<
@@ -59,14 +59,7 @@ export function QueryBanner({query}: QueryBannerProps): ReactElement | null {
     return null;
   }
   if (!isOnline) {
-    return (
-      <Banner
-        tone="notice"
-        icon={WifiOff}
-        title={t('common.offlineTitle')}
-        message={t('common.offlineCached')}
-      />
-    );
+    return <OfflineBanner message={t('common.offlineCached')} />;
   }
   if (!query.error) {
     return null;

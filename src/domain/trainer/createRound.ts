@@ -3,7 +3,7 @@ import {mersenne} from 'pure-rand/generator/mersenne';
 import type {Card} from '~/api/schema';
 import type {Push, Round} from './round';
 
-export const DEFENSE_SECONDS = 3;
+const DEFENSE_SECONDS = 3;
 
 // Each is moved by up to one second. The last deadline is at most the end of the round.
 const ARRIVAL_TIMES = [12, 25, 36, 46, 56];

@@ -67,7 +67,7 @@ export function getPlayCost(round: Round, card: RoundCard): number {
 }
 
 /** The elixir still to be spent on the push at `pushIndex`, counting plays up to `time`. */
-export function getRemainingCost(
+function getRemainingCost(
   round: Round,
   pushIndex: number,
   time: number,

@@ -13,7 +13,7 @@ export const cards = {
   roles: {
     winCondition: 'Win condition',
     secondaryWinCondition: 'Tower pressure',
-    airDefense: 'Air defense',
+    airDefense: 'Air defence',
     smallSpell: 'Small spell',
     bigSpell: 'Big spell',
     building: 'Defensive building',

@@ -19,7 +19,7 @@ export const decks = {
       troop: 'Troops',
       spell: 'Spells',
       building: 'Buildings',
-      airDefense: 'Air defense',
+      airDefense: 'Air defence',
       evolution: 'Evolutions',
       hero: 'Heroes',
       champion: 'Champions',
@@ -57,7 +57,6 @@ export const decks = {
   lowDataBattles_other: '{{count, number}} battles · low data',
   row: {
     average: 'avg',
-    elixir: '{{elixir}} elixir',
     yourDeck: 'Your deck',
     summary:
       '{{name}}: {{winRate}} win rate, {{battles}} battles, {{elixir}} average elixir',
