@@ -17,18 +17,11 @@ jest.mock(
 for (const name of ['setTimeout', 'setInterval']) {
   const startTimer = global[name];
   global[name] = (callback, delay, ...args) =>
-    startTimer(() => runInAct(() => callback(...args)), delay);
-}
-
-function runInAct(callback) {
-  // `waitFor` clears the flag, and expects updates outside `act` meanwhile.
-  if (global.IS_REACT_ACT_ENVIRONMENT) {
-    act(() => {
-      callback();
-    });
-  } else {
-    callback();
-  }
+    startTimer(() => {
+      act(() => {
+        callback(...args);
+      });
+    }, delay);
 }
 
 setUpTests();
