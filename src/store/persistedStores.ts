@@ -8,6 +8,7 @@ import {useSavedDecksStore} from './savedDecksStore';
 import {useSessionEditsStore} from './sessionEditsStore';
 import {useTiltAlertsStore} from './tiltAlertsStore';
 import {useTrainerStore} from './trainerStore';
+import {useWarDecksStore} from './warDecksStore';
 
 /**
  * A list, because stores cannot register themselves: Metro's inline requires evaluate a module
@@ -23,6 +24,7 @@ export const PERSISTED_STORES: StoreLifecycle[] = [
   useSessionEditsStore,
   useTiltAlertsStore,
   useTrainerStore,
+  useWarDecksStore,
 ];
 
 /** Rejects if storage cannot be read, so that the app never overwrites data it has not loaded. */
