@@ -1,5 +1,6 @@
 """Converts raw battle log entries and decides their results."""
 
+from functools import lru_cache
 from statistics import fmean
 
 from deckhand.game_api.battle_kinds import (
@@ -73,10 +74,16 @@ def _compare_crowns(crowns: int, opponent_crowns: int) -> BattleResult:
 
 
 def _convert_card(card: RawCard) -> PlayedCard:
-    form = get_played_form(card.get("evolutionLevel"))
+    level = convert_level(card["level"], card["maxLevel"])
+    return _get_shared_card(card["id"], level, get_played_form(card.get("evolutionLevel")))
+
+
+# A log holds about 540 cards. Separate instances would be most of its parse time and memory.
+@lru_cache(maxsize=4096)
+def _get_shared_card(card_id: int, level: int, form: int) -> PlayedCard:
     return PlayedCard(
-        card_id=card["id"],
-        level=convert_level(card["level"], card["maxLevel"]),
+        card_id=card_id,
+        level=level,
         evolution_level=1 if form == EVOLUTION_BIT else 0,
         is_hero=form == HERO_BIT,
     )

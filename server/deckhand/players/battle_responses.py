@@ -31,7 +31,9 @@ async def build_player_battles(
     snapshot = explainer.snapshot
     live_win_chance = None
     if snapshot is not None:
-        recent = await load_battles(session, tag, limit=MAX_FORM_BATTLES, is_rated_only=True)
+        recent = await load_battles(
+            session, tag, limit=MAX_FORM_BATTLES, is_rated_only=True, parsed_battles=history.value
+        )
         live_win_chance = estimate_live_win_chance(recent, snapshot)
     items = await asyncio.to_thread(
         lambda: [build_battle(item, explainer) for item in history.value]

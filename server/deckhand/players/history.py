@@ -55,7 +55,7 @@ async def merge_log(
 ) -> Fetched[list[GameBattle]]:
     """Store `log` and return the history, newest first."""
     await record_log(session, tag, log, is_linked=is_linked)
-    battles = await load_battles(session, tag, limit=limit, since=since)
+    battles = await load_battles(session, tag, limit=limit, since=since, parsed_battles=log.value)
     return Fetched(battles, log.fetched_at, log.is_stale)
 
 

@@ -1,8 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from deckhand.game_api.battles import GameBattle
@@ -10,6 +9,16 @@ from deckhand.players.battle_rules import is_rated
 from deckhand.players.models import PlayerBattle, RecordedPlayer
 
 MAX_HISTORY_LENGTH = 1000
+
+UPSERT_PLAYER = text("""
+    INSERT INTO recorded_players AS stored (tag, fetched_at, expires_at, poll_until, next_poll_at)
+    VALUES (:tag, :fetched_at, :expires_at, :poll_until, :next_poll_at)
+    ON CONFLICT (tag) DO UPDATE SET
+        fetched_at = greatest(stored.fetched_at, excluded.fetched_at),
+        expires_at = greatest(stored.expires_at, excluded.expires_at),
+        poll_until = greatest(stored.poll_until, excluded.poll_until),
+        next_poll_at = greatest(stored.next_poll_at, excluded.next_poll_at)
+""")
 
 
 async def load_battles(
@@ -19,15 +28,17 @@ async def load_battles(
     limit: int,
     since: datetime | None = None,
     is_rated_only: bool = False,
+    parsed_battles: Sequence[GameBattle] = (),
 ) -> list[GameBattle]:
-    """Return the newest `limit` stored battles, newest first."""
-    query = select(PlayerBattle.battle).where(PlayerBattle.player_tag == tag)
+    """Return the newest `limit` stored battles, newest first, reusing any of `parsed_battles`."""
+    query = select(PlayerBattle.battle_time, PlayerBattle.battle).filter_by(player_tag=tag)
     if since is not None:
         query = query.where(PlayerBattle.battle_time >= since)
     if is_rated_only:
         query = query.where(PlayerBattle.is_rated)
-    rows = await session.scalars(query.order_by(PlayerBattle.battle_time.desc()).limit(limit))
-    return [GameBattle.model_validate_json(row) for row in rows]
+    rows = await session.execute(query.order_by(PlayerBattle.battle_time.desc()).limit(limit))
+    battle_by_time = {battle.time: battle for battle in parsed_battles}
+    return [battle_by_time.get(time) or GameBattle.model_validate_json(json) for time, json in rows]
 
 
 async def upsert_player(
@@ -40,18 +51,16 @@ async def upsert_player(
     next_poll_at: datetime,
 ) -> None:
     """Times only move forward, so a lookup never shortens a linked player's recording."""
-    times = {
-        "fetched_at": fetched_at,
-        "expires_at": expires_at,
-        "poll_until": poll_until,
-        "next_poll_at": next_poll_at,
-    }
-    statement = insert(RecordedPlayer).values(tag=tag, **times)
-    later_times = {
-        name: func.greatest(getattr(RecordedPlayer, name), statement.excluded[name])
-        for name in times
-    }
-    await session.execute(statement.on_conflict_do_update(index_elements=["tag"], set_=later_times))
+    await session.execute(
+        UPSERT_PLAYER,
+        {
+            "tag": tag,
+            "fetched_at": fetched_at,
+            "expires_at": expires_at,
+            "poll_until": poll_until,
+            "next_poll_at": next_poll_at,
+        },
+    )
 
 
 async def insert_new_battles(
@@ -61,10 +70,12 @@ async def insert_new_battles(
 
     Call `upsert_player` first: its row lock serializes concurrent writers of one history.
     """
+    if not battles:
+        return
     player_times = select(PlayerBattle.battle_time).where(PlayerBattle.player_tag == tag)
     battle_by_time = {battle.time: battle for battle in battles}
     stored_times = set(
-        await session.scalars(player_times.where(PlayerBattle.battle_time.in_(battle_by_time)))
+        await session.scalars(player_times.where(PlayerBattle.battle_time >= min(battle_by_time)))
     )
     rows = [
         {

@@ -36,7 +36,6 @@ async def get_player(
     tag: TagPath,
     request: Request,
     resources: AppResources,
-    session: DatabaseSession,
     game_api: UserGameApi,
     snapshot: OptionalSnapshot,
 ) -> Response:
@@ -45,7 +44,9 @@ async def get_player(
     async def build_body() -> PlayerProfile:
         if snapshot is None:
             return build_player_profile(player, battles)
-        skill_score = await load_skill_score(session, tag, battles, snapshot.win_model)
+        # Opened here because a `DatabaseSession` would be a third of a cached response's cost.
+        async with resources.session_factory() as session:
+            skill_score = await load_skill_score(session, tag, battles, snapshot.win_model)
         return build_player_profile(player, battles, skill_score=skill_score)
 
     last_battle_time = battles[0].time if battles else None

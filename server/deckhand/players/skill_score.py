@@ -47,7 +47,9 @@ async def load_skill_score(
     session: AsyncSession, tag: str, log: Sequence[GameBattle], win_model: WinModel
 ) -> int | None:
     """Score the stored history together with `log`, the player's current battle log."""
-    stored = await load_battles(session, tag, limit=MAX_SKILL_BATTLES, is_rated_only=True)
+    stored = await load_battles(
+        session, tag, limit=MAX_SKILL_BATTLES, is_rated_only=True, parsed_battles=log
+    )
     battle_by_time = {battle.time: battle for battle in (*stored, *log)}
     battles = sorted(battle_by_time.values(), key=lambda battle: battle.time, reverse=True)
     return calculate_skill_score(battles, win_model)

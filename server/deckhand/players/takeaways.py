@@ -3,6 +3,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from itertools import islice
 
 from deckhand.cards.catalog import CardCatalog
 from deckhand.cards.deck_rules import calculate_average_elixir
@@ -207,4 +208,4 @@ WIN_RULES: list[TakeawayRule] = [
 
 def write_takeaways(facts: RoundFacts) -> list[str]:
     sentences = (rule(facts) for rule in (WIN_RULES if facts.is_win else LOSS_RULES))
-    return [sentence for sentence in sentences if sentence][:MAX_TAKEAWAYS]
+    return list(islice(filter(None, sentences), MAX_TAKEAWAYS))
