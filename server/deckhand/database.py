@@ -7,6 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 15
+# The app gives up after 10 s.
+POOL_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -25,6 +28,10 @@ class Base(DeclarativeBase):
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         database_url,
+        # An overflow connection is closed after each use, so a busy process would keep reconnecting.
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Replaces pooled connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
         # Statement parameters include password and token hashes; keep them out of logged errors.

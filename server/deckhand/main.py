@@ -1,5 +1,6 @@
 """Entry point of `uvicorn deckhand.main:app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -21,6 +22,7 @@ from deckhand.coach.router import router as coach_router
 from deckhand.errors import register_error_handlers
 from deckhand.health.router import router as health_router
 from deckhand.logs import configure_logging
+from deckhand.meta.body_cache import GZIP_LEVEL
 from deckhand.meta.router import router as meta_router
 from deckhand.players.router import router as players_router
 from deckhand.resources import Resources
@@ -42,7 +44,14 @@ ROUTERS = [
     advisor_router,
     war_decks_router,
 ]
-GZIP_LEVEL = 5
+# Python's default of 700 starts a collection in almost every request.
+GC_ALLOCATION_THRESHOLD = 20_000
+
+
+def tune_garbage_collector() -> None:
+    """Exempt the imported modules from collections, which otherwise stall requests for 0.2 s."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_app(
@@ -51,6 +60,7 @@ def create_app(
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         configure_logging()
+        tune_garbage_collector()
         yield
         await resources.close()
 

@@ -48,7 +48,7 @@ class CardPool:
             pool_ids.intersection_update(allowed_card_ids)
         if collection is not None:
             pool_ids.intersection_update(collection.card_by_id)
-        self.is_allowed = self.build_mask(card_id in pool_ids for card_id in self.card_ids)
+        self.is_allowed = self.build_mask([card_id in pool_ids for card_id in self.card_ids])
         self.is_champion = self.build_mask(map(self.catalog.is_champion, self.card_ids))
         self.level_gaps = self._calculate_level_gaps()
 
@@ -58,7 +58,7 @@ class CardPool:
 
     def get_known_indexes(self, card_ids: Sequence[int]) -> list[int]:
         vocabulary = self.snapshot.vocabulary
-        indexes: list[int] = vocabulary.get_indexes(card_ids).tolist()
+        indexes = map(vocabulary.get_index, card_ids)
         return [index for index in indexes if index != vocabulary.unknown_index]
 
     def find_candidates(self, card_ids: Sequence[int]) -> CardMask:

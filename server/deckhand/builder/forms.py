@@ -99,8 +99,9 @@ class CardForms:
         return True, False, False
 
     def _get_battles(self, card_id: int) -> list[int]:
-        index = int(self._snapshot.vocabulary.get_indexes(card_id))
-        battles: list[int] = self._battles[index : index + 1].sum(axis=0).tolist()
+        index = self._snapshot.vocabulary.get_index(card_id)
+        is_known = index < len(self._battles)
+        battles: list[int] = self._battles[index].tolist() if is_known else [0] * len(FORM_AXIS)
         return battles
 
     def _get_base_share(self, card_id: int) -> float:

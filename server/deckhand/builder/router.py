@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, Query, Request, Response
 
 from deckhand.battles.modes import MetaMode
 from deckhand.billing.dependencies import ProAccount
@@ -9,11 +9,17 @@ from deckhand.builder.collection import PlayerCollection
 from deckhand.builder.fill import fill_deck
 from deckhand.builder.schemas import FilledDeck, PartialDeckQuery, SuggestionList
 from deckhand.builder.suggestions import suggest_cards
+from deckhand.dependencies import AppResources
 from deckhand.game_api.dependencies import UserGameApi
 from deckhand.game_api.tags import TagPath
+from deckhand.meta.body_cache import BodyCache
 from deckhand.meta.dependencies import CurrentSnapshot
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.players.collection import build_owned_cards
+from deckhand.resources import Resources
+
+# A compressed body takes about 1.5 kB.
+MAX_CACHED_BODIES = 2_048
 
 router = APIRouter(tags=["builder"])
 
@@ -29,12 +35,22 @@ PartialDeck = Annotated[PartialDeckQuery, Query()]
 ProCollection = Annotated[PlayerCollection, Depends(fetch_collection)]
 
 
+def create_suggestion_cache(_resources: Resources) -> BodyCache:
+    """Separate from the meta cache, whose entries the many one-off decks would evict."""
+    return BodyCache(MAX_CACHED_BODIES)
+
+
+@router.get("/meta/suggestions", response_model=SuggestionList)
+async def list_suggestions(
+    query: PartialDeck, request: Request, resources: AppResources, snapshot: CurrentSnapshot
+) -> Response:
+    key = (snapshot.id, query.mode, frozenset(query.card_ids), frozenset(query.excluded_card_ids))
+    return await resources.get_singleton(create_suggestion_cache).respond_from_thread(
+        request, key, lambda: suggest_cards(_build_pool(snapshot, query), query.card_ids)
+    )
+
+
 # These routes are CPU-bound. FastAPI runs a synchronous route in its thread pool.
-@router.get("/meta/suggestions")
-def list_suggestions(query: PartialDeck, snapshot: CurrentSnapshot) -> SuggestionList:
-    return suggest_cards(_build_pool(snapshot, query), query.card_ids)
-
-
 @router.get("/meta/fill")
 def get_filled_deck(query: PartialDeck, snapshot: CurrentSnapshot) -> FilledDeck:
     return fill_deck(_build_pool(snapshot, query), query.card_ids)

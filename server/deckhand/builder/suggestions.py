@@ -23,10 +23,11 @@ def suggest_cards(
 
     def describe_card(index: int) -> CardSuggestion:
         card_id = pool.card_ids[index]
-        has_decks = knows_all_cards and (not card_ids or card_scores.deck_outcomes[index].any())
-        outcomes = (card_scores.deck_outcomes if has_decks else card_scores.pair_outcomes)[index]
+        deck_outcomes = card_scores.deck_outcomes[index].tolist()
+        has_decks = knows_all_cards and (not card_ids or any(deck_outcomes))
+        outcomes = deck_outcomes if has_decks else card_scores.pair_outcomes[index].tolist()
         decided_battles = outcomes[WIN] + outcomes[LOSS]
-        battles = round(outcomes.sum())
+        battles = round(sum(outcomes))
         card = pool.catalog.get_card(card_id)
         return CardSuggestion(
             card_id=card_id,

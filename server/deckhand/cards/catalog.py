@@ -18,6 +18,7 @@ class CardCatalog:
         self.cards = card_list.items
         self.tower_troops = card_list.tower_troops
         self._card_by_id = {card.id: card for card in self.cards}
+        self.champion_ids = frozenset(card.id for card in self.cards if card.rarity == "champion")
         self._card_id_by_name = {card.name: card.id for card in self.cards}
 
     def get_card(self, card_id: int) -> Card | None:
@@ -36,8 +37,7 @@ class CardCatalog:
         return card is not None and role in card.roles
 
     def is_champion(self, card_id: int) -> bool:
-        card = self.get_card(card_id)
-        return card is not None and card.rarity == "champion"
+        return card_id in self.champion_ids
 
 
 @cache

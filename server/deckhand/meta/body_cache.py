@@ -11,7 +11,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from deckhand.schemas import ApiModel
 
-GZIP_LEVEL = 6
+GZIP_LEVEL = 5
 
 
 @dataclass(frozen=True)
@@ -34,6 +34,18 @@ class BodyCache:
         body = self._body_by_key.get(key)
         if body is None:
             body = await run_in_threadpool(_encode_body, await build_body())
+        return self._store_and_send(request, key, body)
+
+    async def respond_from_thread(
+        self, request: Request, key: Hashable, build_body: Callable[[], ApiModel]
+    ) -> Response:
+        """Like `respond`, for a CPU-bound `build_body`, which runs in the thread pool."""
+        body = self._body_by_key.get(key)
+        if body is None:
+            body = await run_in_threadpool(lambda: _encode_body(build_body()))
+        return self._store_and_send(request, key, body)
+
+    def _store_and_send(self, request: Request, key: Hashable, body: CachedBody) -> Response:
         self._body_by_key[key] = body
         self._body_by_key.move_to_end(key)
         if len(self._body_by_key) > self._max_entries:

@@ -1,6 +1,7 @@
 """The card list, card detail and daily series. `card_index` is a vocabulary index."""
 
 import numpy as np
+from numpy.typing import NDArray
 
 from deckhand.battles.modes import MetaMode
 from deckhand.meta.daily_series import build_daily_series
@@ -17,6 +18,7 @@ from deckhand.meta.schemas import (
 )
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.meta.win_rates import (
+    WIN,
     Outcomes,
     build_record,
     calculate_average_win_rate,
@@ -103,18 +105,22 @@ def _rank_related_cards(
 ) -> tuple[list[RelatedCard], list[RelatedCard]]:
     """Return the best rows at or above the win rate of all rows, and the worst rows below it."""
     reference = calculate_average_win_rate(outcomes.sum(axis=0))
-    ranked_cards = [
-        RelatedCard(
-            **describe_record(outcomes[index]),
-            card_id=snapshot.vocabulary.card_ids[index],
-            is_low_data=is_low_data(outcomes[index]),
-        )
-        for index in rank_by_shrunk_win_rate(outcomes, reference)
-        if count_decided(outcomes[index]) >= MIN_RELATED_CARD_BATTLES
-    ]
-    better = [card for card in ranked_cards if card.win_rate >= reference]
-    worse = [card for card in reversed(ranked_cards) if card.win_rate < reference]
-    return better[:MAX_RELATED_CARDS], worse[:MAX_RELATED_CARDS]
+    decided = count_decided(outcomes)
+    indexes = rank_by_shrunk_win_rate(outcomes, reference)
+    indexes = indexes[decided[indexes] >= MIN_RELATED_CARD_BATTLES]
+    is_better = outcomes[indexes, WIN] / decided[indexes] >= reference
+
+    def describe_cards(card_indexes: NDArray[np.intp]) -> list[RelatedCard]:
+        return [
+            RelatedCard(
+                **describe_record(outcomes[index]),
+                card_id=snapshot.vocabulary.card_ids[index],
+                is_low_data=is_low_data(outcomes[index]),
+            )
+            for index in card_indexes[:MAX_RELATED_CARDS]
+        ]
+
+    return describe_cards(indexes[is_better]), describe_cards(indexes[~is_better][::-1])
 
 
 def _find_top_decks(snapshot: MetaSnapshot, mode: MetaMode, card_id: int) -> list[MetaDeck]:

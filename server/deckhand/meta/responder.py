@@ -4,7 +4,6 @@ from collections.abc import Callable
 from typing import Annotated, TypeVarTuple
 
 from fastapi import Depends, Request, Response
-from fastapi.concurrency import run_in_threadpool
 
 from deckhand.dependencies import AppResources
 from deckhand.meta.body_cache import BodyCache
@@ -33,10 +32,10 @@ class SnapshotResponder:
         self, build_body: Callable[[MetaSnapshot, *Arguments], ApiModel], *arguments: *Arguments
     ) -> Response:
         """Send `build_body(snapshot, *arguments)`. The arguments must be hashable."""
-        return await self._cache.respond(
+        return await self._cache.respond_from_thread(
             self._request,
             (self._snapshot.id, build_body, arguments),
-            lambda: run_in_threadpool(lambda: build_body(self._snapshot, *arguments)),
+            lambda: build_body(self._snapshot, *arguments),
         )
 
 

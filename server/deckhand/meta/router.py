@@ -57,7 +57,7 @@ async def parse_deck_path(
 async def find_card_index(
     snapshot: CurrentSnapshot, card_id: Annotated[int, Path(alias="id", ge=0, le=MAX_CARD_ID)]
 ) -> int:
-    card_index = int(snapshot.vocabulary.get_indexes(card_id))
+    card_index = snapshot.vocabulary.get_index(card_id)
     if card_index == snapshot.vocabulary.unknown_index:
         raise ApiError(404, "card_not_found", f"There are no statistics for card {card_id}.")
     return card_index

@@ -60,8 +60,8 @@ def count_decided(outcomes: Outcomes) -> NDArray[np.int32]:
 
 def calculate_win_rate(outcomes: Outcomes, *, min_battles: int = 1) -> float | None:
     """Return wins / (wins + losses), or `None` with fewer than `min_battles` wins and losses."""
-    decided = int(count_decided(outcomes))
-    return int(outcomes[WIN]) / decided if decided >= min_battles else None
+    wins, losses, _ = outcomes.tolist()
+    return wins / (wins + losses) if wins + losses >= min_battles else None
 
 
 def calculate_average_win_rate(outcomes: Outcomes) -> float:
@@ -90,7 +90,8 @@ def rank_by_shrunk_win_rate(outcomes: Outcomes, prior: float) -> NDArray[np.intp
 
 
 def is_low_data(outcomes: Outcomes) -> bool:
-    return int(outcomes.sum()) < LOW_DATA_BATTLES
+    battles: int = sum(outcomes.tolist())
+    return battles < LOW_DATA_BATTLES
 
 
 def describe_record(outcomes: Outcomes) -> RecordFields:

@@ -18,15 +18,20 @@ class CardVocabulary:
         self.card_ids: NDArray[np.int64] = np.array(distinct_ids, dtype=np.int64)
         self.card_count = len(distinct_ids)
         self.unknown_index = self.card_count
+        self._index_by_id = {card_id: index for index, card_id in enumerate(distinct_ids)}
         order = np.argsort(self.card_ids)
         # The trailing entries receive the ids that are greater than every known id.
         self._sorted_ids = np.append(self.card_ids[order], -1)
         self._sorted_indexes = np.append(order, self.unknown_index).astype(np.uint8)
 
+    def get_index(self, card_id: int) -> int:
+        """Return `unknown_index` for an unknown id."""
+        return self._index_by_id.get(card_id, self.unknown_index)
+
     def get_indexes(self, card_ids: ArrayLike) -> CardIndexes:
         """Return an array shaped like `card_ids`, with `unknown_index` for unknown ids."""
         ids = np.asarray(card_ids, dtype=np.int64)
-        positions = np.searchsorted(self._sorted_ids[:-1], ids)
+        positions = self._sorted_ids[:-1].searchsorted(ids)
         is_known = self._sorted_ids[positions] == ids
         return np.where(is_known, self._sorted_indexes[positions], np.uint8(self.unknown_index))
 
