@@ -28,7 +28,7 @@ class Base(DeclarativeBase):
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         database_url,
-        # An overflow connection is closed after each use, so a busy process would keep reconnecting.
+        # Overflow connections are closed after each use, so a busy process would keep reconnecting.
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -22,6 +22,7 @@ MIN_COUNTER_EFFECT = 0.05
 MIN_COUNTER_STANDARD_ERRORS = 4
 # With fewer training battles the card-against-card terms are mostly noise.
 MIN_COUNTER_TRAINING_BATTLES = 30_000
+BATTLES_PER_CHUNK = 10_000
 
 
 @dataclass(frozen=True)
@@ -125,11 +126,12 @@ class WinModel:
     def find_counters(self, deck: Sequence[int], among: Sequence[int] | None = None) -> Counters:
         """Return the cards, of `among` or of all, with the most negative terms against `deck`."""
         deck_indexes = self.vocabulary.get_indexes(deck)
-        candidates = np.unique(
-            self.vocabulary.get_indexes(self.card_ids if among is None else among)
-        )
-        battles = self.matchup_battles[deck_indexes].mean(axis=0)
-        candidates = candidates[battles[candidates] >= MIN_COUNTER_BATTLES]
+        battles = self.matchup_battles[deck_indexes].sum(axis=0) / len(deck)
+        is_candidate = battles >= MIN_COUNTER_BATTLES
+        if among is not None:
+            among_indexes = self.vocabulary.get_indexes(among)
+            is_candidate &= np.bincount(among_indexes, minlength=len(battles)) > 0
+        [candidates] = is_candidate.nonzero()
         if self.battle_count < MIN_COUNTER_TRAINING_BATTLES or candidates.size == 0:
             return Counters(items=[], is_low_data=True)
 
@@ -139,19 +141,22 @@ class WinModel:
         candidates = candidates[-effects[candidates] >= min_effects]
         items = [
             Counter(int(self.card_ids[index]), float(effects[index]), round(battles[index]))
-            for index in candidates[np.argsort(effects[candidates])][:MAX_COUNTERS]
+            for index in candidates[effects[candidates].argsort()][:MAX_COUNTERS]
         ]
         return Counters(items=items, is_low_data=False)
 
     def _calculate_level_terms(self, level_gaps: ArrayLike) -> FloatArray:
         gaps = np.asarray(level_gaps, dtype=np.float64)
-        return self.level_coefficient * np.clip(gaps, -MAX_LEVEL_GAP, MAX_LEVEL_GAP)
+        return self.level_coefficient * gaps.clip(-MAX_LEVEL_GAP, MAX_LEVEL_GAP)
 
     def _calculate_matchup_terms(
         self, decks: CardIndexes, opponent_decks: CardIndexes
     ) -> FloatArray:
         terms: FloatArray = self.card_strengths[decks].sum(axis=1)
         terms -= self.card_strengths[opponent_decks].sum(axis=1)
-        for slot_cards in decks.T:
-            terms += self.card_matchups[slot_cards[:, None], opponent_decks].sum(axis=1)
+        # All pairs at once take 512 bytes per battle, and an evaluation has millions of battles.
+        for start in range(0, len(decks), BATTLES_PER_CHUNK):
+            rows = slice(start, start + BATTLES_PER_CHUNK)
+            pair_terms = self.card_matchups[decks[rows, :, None], opponent_decks[rows, None, :]]
+            terms[rows] += pair_terms.sum(axis=(1, 2))
         return terms
