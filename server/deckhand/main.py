@@ -13,6 +13,7 @@ from deckhand.auth.router import router as auth_router
 from deckhand.billing.router import router as billing_router
 from deckhand.billing.store_verifier import StoreVerifier
 from deckhand.billing.verifier import PurchaseVerifier
+from deckhand.body_cache import GZIP_LEVEL
 from deckhand.body_limit import MAX_BODY_BYTES, BodyLimitMiddleware
 from deckhand.builder.router import router as builder_router
 from deckhand.cards.router import router as cards_router
@@ -22,7 +23,6 @@ from deckhand.coach.router import router as coach_router
 from deckhand.errors import register_error_handlers
 from deckhand.health.router import router as health_router
 from deckhand.logs import configure_logging
-from deckhand.meta.body_cache import GZIP_LEVEL
 from deckhand.meta.router import router as meta_router
 from deckhand.players.router import router as players_router
 from deckhand.resources import Resources

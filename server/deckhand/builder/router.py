@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 
 from deckhand.battles.modes import MetaMode
 from deckhand.billing.dependencies import ProAccount
+from deckhand.body_cache import BodyCache
 from deckhand.builder.card_pool import CardPool
 from deckhand.builder.collection import PlayerCollection
 from deckhand.builder.fill import fill_deck
@@ -12,7 +13,6 @@ from deckhand.builder.suggestions import suggest_cards
 from deckhand.dependencies import AppResources
 from deckhand.game_api.dependencies import UserGameApi
 from deckhand.game_api.tags import TagPath
-from deckhand.meta.body_cache import BodyCache
 from deckhand.meta.dependencies import CurrentSnapshot
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.players.collection import build_owned_cards

@@ -3,6 +3,7 @@ import asyncio
 from fastapi import APIRouter, Request, Response
 
 from deckhand.billing.dependencies import ProAccount
+from deckhand.body_cache import BodyCache
 from deckhand.clans.efficiency import build_clan_efficiency
 from deckhand.clans.schemas import ClanEfficiency, WarStatus
 from deckhand.clans.service import fetch_clan_and_race
@@ -10,7 +11,6 @@ from deckhand.clans.war_status import build_war_status
 from deckhand.dependencies import AppResources
 from deckhand.game_api.dependencies import UserGameApi
 from deckhand.game_api.tags import TagPath
-from deckhand.meta.body_cache import BodyCache
 from deckhand.resources import Resources
 
 # A compressed body takes 2 to 6 kB.

@@ -5,8 +5,8 @@ from typing import Annotated, TypeVarTuple
 
 from fastapi import Depends, Request, Response
 
+from deckhand.body_cache import BodyCache
 from deckhand.dependencies import AppResources
-from deckhand.meta.body_cache import BodyCache
 from deckhand.meta.dependencies import CurrentSnapshot
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.resources import Resources

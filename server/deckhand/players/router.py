@@ -3,11 +3,11 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from pydantic import AwareDatetime
 
+from deckhand.body_cache import BodyCache
 from deckhand.cards.dependencies import CurrentCatalog
 from deckhand.dependencies import AppResources, DatabaseSession
 from deckhand.game_api.dependencies import UserGameApi
 from deckhand.game_api.tags import TagPath
-from deckhand.meta.body_cache import BodyCache
 from deckhand.meta.dependencies import OptionalSnapshot
 from deckhand.players.battle_responses import build_player_battles
 from deckhand.players.battle_schemas import PlayerBattles

@@ -72,3 +72,19 @@ async def test_collection_routes_use_the_players_cards(client, session, http_stu
 
     assert set(suggestions["rankedCardIds"]) == set(BAIT_DECK)
     assert {card["cardId"] for card in filled["deck"]["cards"]} == set(BAIT_DECK)
+
+
+async def test_unchanged_suggestions_give_304(client):
+    etag = (await client.get("/meta/suggestions")).headers["ETag"]
+
+    response = await client.get("/meta/suggestions", headers={"If-None-Match": etag})
+
+    assert response.status_code == 304
+
+
+async def test_cached_suggestions_respect_excluded_cards(client):
+    await client.get("/meta/suggestions")
+
+    response = await client.get("/meta/suggestions", params={"excludedCardIds": HOG_DECK})
+
+    assert set(response.json()["rankedCardIds"]).isdisjoint(HOG_DECK)
