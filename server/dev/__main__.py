@@ -10,6 +10,7 @@ from dev.databases import create_database, drop_database
 from dev.logins import STATUS_BY_TEST_EMAIL, TEST_PASSWORD, create_test_logins
 from dev.preflight import report_unavailable_services
 from dev.sample_data import load_snapshot_end, top_up_sample_data
+from dev.sample_histories import record_sample_histories
 
 app = typer.Typer(callback=configure_logging, pretty_exceptions_enable=False)
 
@@ -25,6 +26,8 @@ def prepare_database(reset: bool = False, simulate: bool = False) -> None:
     run_command(create_test_logins)
     if simulate and run_command(load_snapshot_end) is None:
         add_missing_days()
+    if simulate:
+        run_command(record_sample_histories)
     typer.echo(f"Test logins: {', '.join(STATUS_BY_TEST_EMAIL)} (password {TEST_PASSWORD})")
 
 

@@ -19,10 +19,12 @@ AIR_ANSWERS = (
     "Firecracker, Bats"
 )
 SWARM_ANSWERS = (
-    "The Log, Barbarian Barrel, Arrows, Royal Delivery, Giant Snowball, Valkyrie, Dark Prince, Zap"
+    "The Log, Barbarian Barrel, Arrows, Royal Delivery, Giant Snowball, Valkyrie, Dark Prince, "
+    "Zap, Bomber, Wizard, Firecracker"
 )
 SPLASH_ANSWERS = (
-    "Bomb Tower, Mega Knight, Valkyrie, Bowler, Fireball, Dark Prince, Royal Delivery, Wizard"
+    "Bomb Tower, Mega Knight, Valkyrie, Bowler, Fireball, Dark Prince, Royal Delivery, Wizard, "
+    "Bomber"
 )
 SIEGE_ANSWERS = (
     "Earthquake, Rocket, Royal Giant, Giant, Golem, P.E.K.K.A, Mega Knight, Lightning, Knight, "
@@ -52,7 +54,7 @@ ANSWERS_BY_THREAT = {
         "Royal Hogs, Elixir Golem, Barbarians, Royal Recruits": SPLASH_ANSWERS,
         "X-Bow, Mortar": SIEGE_ANSWERS,
         "Mega Knight, Elite Barbarians, Valkyrie": HEAVY_TROOP_ANSWERS,
-        "P.E.K.K.A, Prince": "Inferno Tower, Inferno Dragon, Guards, Skeleton Army, Tombstone, Barbarians",
+        "P.E.K.K.A, Prince": "Inferno Tower, Inferno Dragon, Guards, Skeleton Army, Tombstone",
         "Graveyard": "Poison, Mother Witch, Valkyrie, Archers, Guards, Goblin Gang, Minions, Bats",
         "Goblin Drill": "Valkyrie, Bomb Tower, Dark Prince, Tornado, Knight, Guards, The Log",
         "Three Musketeers": "Fireball, Lightning, Rocket, Poison",
@@ -64,6 +66,8 @@ ANSWERS_BY_THREAT = {
 
 def find_answer(threat_id: int, card_ids: Sequence[int], catalog: CardCatalog) -> int | None:
     """Return the best of `card_ids` against the card `threat_id`, if the table has one."""
-    id_by_name = {catalog.get_name(card_id): card_id for card_id in card_ids}
+    id_by_name = {
+        catalog.get_name(card_id): card_id for card_id in card_ids if card_id != threat_id
+    }
     answers = ANSWERS_BY_THREAT.get(catalog.get_name(threat_id), [])
     return next((id_by_name[name] for name in answers if name in id_by_name), None)

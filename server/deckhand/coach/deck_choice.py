@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from deckhand.builder.deck_balance import MAX_LEVEL_DEFICIT
 from deckhand.cards.deck import Deck
 from deckhand.coach.battles import CoachBattle, build_optional_record, group_battles
 from deckhand.coach.finding_schemas import (
@@ -21,6 +20,7 @@ MIN_OWN_RECORD_BATTLES = 10
 # Own records are shrunk by this many even battles before they are compared.
 OWN_PRIOR_BATTLES = 20
 MIN_SWITCH_BACK_GAIN = 0.1
+MIN_SWITCH_BACK_WIN_RATE = 0.52
 # A deck that shares more cards is a variant of the current one.
 MAX_SHARED_CARDS = 6
 
@@ -51,12 +51,14 @@ def choose_deck(
         )
 
     current = build_option(name_deck(loadout.card_ids, snapshot.catalog), loadout.deck)
-    min_level = loadout.calculate_deck_level(loadout.card_ids) - MAX_LEVEL_DEFICIT
     meta_decks = snapshot.get_deck_list(loadout.mode, loadout.trophy_band).items
-    playable = [item for item in meta_decks if _is_alternative(item.deck, loadout, min_level)]
-    best = max(playable, key=lambda item: estimate_win_rate(item.deck), default=None)
+    owned_decks = [item for item in meta_decks if _is_owned_alternative(item.deck, loadout)]
+    ready_decks = [item for item in owned_decks if _is_ready(item.deck, loadout)]
+    best = max(
+        ready_decks or owned_decks, key=lambda item: estimate_win_rate(item.deck), default=None
+    )
     alternative = build_option(best.name, best.deck) if best else None
-    verdict = _select_verdict(current, alternative)
+    verdict = _select_verdict(current, alternative, is_ready=bool(ready_decks))
     if earlier_deck := _find_better_own_deck(loadout):
         decks = [loadout.card_ids, _get_deck_card_ids(earlier_deck)]
         _, name = name_decks(decks, snapshot.catalog)
@@ -77,15 +79,18 @@ def select_deck_battles(
     return [battle for battle in battles if battle.deck == deck]
 
 
-def _select_verdict(current: CoachDeckOption, alternative: CoachDeckOption | None) -> DeckVerdict:
+def _select_verdict(
+    current: CoachDeckOption, alternative: CoachDeckOption | None, *, is_ready: bool
+) -> DeckVerdict:
     if alternative is None:
         return "stayWithoutAlternative"
     if alternative.win_rate - current.win_rate < MIN_SWITCH_GAIN:
         return "stayOnEstimate"
     record = current.record
-    if record is None or record.battle_count < MIN_OWN_RECORD_BATTLES:
-        return "switch"
-    return "stayOnRecord" if alternative.win_rate - record.win_rate < MIN_SWITCH_GAIN else "switch"
+    has_record = record is not None and record.battle_count >= MIN_OWN_RECORD_BATTLES
+    if record and has_record and alternative.win_rate - record.win_rate < MIN_SWITCH_GAIN:
+        return "stayOnRecord"
+    return "switch" if is_ready else "stayUntilUpgraded"
 
 
 def _find_better_own_deck(loadout: Loadout) -> Deck | None:
@@ -96,7 +101,8 @@ def _find_better_own_deck(loadout: Loadout) -> Deck | None:
         wins = sum(battle.is_win for battle in group)
         return (wins + OWN_PRIOR_BATTLES / 2) / (len(group) + OWN_PRIOR_BATTLES)
 
-    min_win_rate = estimate_own_win_rate(groups[frozenset(loadout.card_ids)]) + MIN_SWITCH_BACK_GAIN
+    current_win_rate = estimate_own_win_rate(groups[frozenset(loadout.card_ids)])
+    min_win_rate = max(current_win_rate + MIN_SWITCH_BACK_GAIN, MIN_SWITCH_BACK_WIN_RATE)
     better_groups = [
         group
         for deck, group in groups.items()
@@ -108,15 +114,21 @@ def _find_better_own_deck(loadout: Loadout) -> Deck | None:
     return build_deck(best[0].game.player) if best else None
 
 
-def _is_alternative(deck: Deck, loadout: Loadout, min_level: float) -> bool:
-    """True if the player owns each card, in its form and at `min_level` or higher."""
-    for card in deck.cards:
-        owned = loadout.owned_card_by_id.get(card.card_id)
-        if owned is None or loadout.level_by_id[card.card_id] < min_level:
-            return False
-        if card.evolution_level > owned.evolution_level or (card.is_hero and not owned.is_hero):
-            return False
-    return len(set(_get_deck_card_ids(deck)) & set(loadout.card_ids)) <= MAX_SHARED_CARDS
+def _is_owned_alternative(deck: Deck, loadout: Loadout) -> bool:
+    card_ids = set(_get_deck_card_ids(deck))
+    is_different = len(card_ids.intersection(loadout.card_ids)) <= MAX_SHARED_CARDS
+    return is_different and card_ids.issubset(loadout.owned_card_by_id)
+
+
+def _is_ready(deck: Deck, loadout: Loadout) -> bool:
+    """True if the player has each card of the owned `deck` in its form and at a playable level."""
+    min_level = loadout.min_playable_level
+    return all(
+        loadout.level_by_id[card.card_id] >= min_level
+        and loadout.owned_card_by_id[card.card_id].evolution_level >= card.evolution_level
+        and loadout.owned_card_by_id[card.card_id].is_hero >= card.is_hero
+        for card in deck.cards
+    )
 
 
 def _get_deck_card_ids(deck: Deck) -> list[int]:

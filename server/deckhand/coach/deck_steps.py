@@ -11,6 +11,7 @@ from deckhand.meta.archetypes import classify_deck
 from deckhand.meta.deck_names import name_deck
 
 TRIAL_BATTLES = 10
+MIN_PLANNED_SWAP_GAIN = 0.015
 MIN_KEPT_WIN_RATE = 0.45
 MIN_UPGRADE_DEFICIT = 1.0
 # Playing this many decks in the latest `DECK_HOPPING_BATTLES` is worth a mention.
@@ -47,7 +48,7 @@ def write_switch_step(choice: CoachDeckChoice | None, catalog: CardCatalog) -> C
 
 
 def write_swap_step(swap: CoachSwap | None, catalog: CardCatalog) -> CoachPlanStep | None:
-    if swap is None:
+    if swap is None or swap.win_rate_gain < MIN_PLANNED_SWAP_GAIN:
         return None
     added, removed = catalog.get_name(swap.added_card_id), catalog.get_name(swap.removed_card_id)
     points = 100 * swap.win_rate_gain

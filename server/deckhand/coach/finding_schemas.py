@@ -11,7 +11,12 @@ from deckhand.schemas import ApiModel
 TiltVerdict = Literal["afterLosses", "lateInSession", "normal", "lowData"]
 LeakDimension = Literal["deck", "matchup", "sessionPart"]
 DeckVerdict = Literal[
-    "switch", "switchBack", "stayOnRecord", "stayOnEstimate", "stayWithoutAlternative"
+    "switch",
+    "switchBack",
+    "stayOnRecord",
+    "stayOnEstimate",
+    "stayUntilUpgraded",
+    "stayWithoutAlternative",
 ]
 PlanStepKind = Literal[
     "stopAfterLosses",

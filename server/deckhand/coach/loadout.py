@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from statistics import fmean
 
 from deckhand.battles.modes import MetaMode
+from deckhand.builder.deck_balance import MAX_LEVEL_DEFICIT
 from deckhand.cards.deck import Deck, DeckCard
 from deckhand.cards.trophy_bands import TrophyBand, get_trophy_band
 from deckhand.coach.battles import CoachBattle
@@ -43,6 +44,10 @@ class Loadout:
             calculate_mean_level(battle.game.opponent.cards)
             for battle in self.recent_battles[:LEVEL_SAMPLE_SIZE]
         )
+
+    @property
+    def min_playable_level(self) -> float:
+        return self.calculate_deck_level(self.card_ids) - MAX_LEVEL_DEFICIT
 
     def calculate_deck_level(self, card_ids: Sequence[int]) -> float:
         return fmean(self.level_by_id[card_id] for card_id in card_ids)

@@ -20,7 +20,7 @@ FALSE_POSITIVE_RATE = 0.1
 # Weaker evidence is listed as possibly chance. Cards are more numerous, so they need more.
 MAX_ARCHETYPE_P_VALUE = 0.15
 MAX_CARD_P_VALUE = 0.04
-# A card adds nothing if this share of its losses is already cited by one listed matchup.
+# A card adds nothing if the listed archetypes, or a listed card, cite this share of its losses.
 MAX_LOSS_OVERLAP = 0.7
 # Most decks hold such cards, so a gap that is not significant gives nothing to act on.
 COMMON_ROLES = (CardRole.CYCLE, CardRole.SMALL_SPELL)
@@ -86,14 +86,15 @@ def _find_weak_cards(
         (catalog.get_name(card_id), card_id): group for card_id, group in card_groups.items()
     }
     common_ids = {card.id for card in catalog.cards if set(card.roles) & set(COMMON_ROLES)}
+    archetype_loss_ids = {loss_id for item in weak_archetypes for loss_id in item.loss_ids}
     listed: list[Comparison] = []
     for card in _select_weak(
         _compare_groups(test, named_groups, MIN_CARD_BATTLES), MAX_CARD_P_VALUE
     ):
         loss_ids = card.loss_ids
         is_repeat = any(
-            len(loss_ids & other.loss_ids) >= MAX_LOSS_OVERLAP * len(loss_ids)
-            for other in (*weak_archetypes, *listed)
+            len(loss_ids & cited_ids) >= MAX_LOSS_OVERLAP * len(loss_ids)
+            for cited_ids in (archetype_loss_ids, *(other.loss_ids for other in listed))
         )
         if not is_repeat and (card.is_significant or card.key[1] not in common_ids):
             listed.append(card)

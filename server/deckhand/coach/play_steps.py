@@ -11,7 +11,6 @@ from deckhand.coach.deck_steps import TRIAL_BATTLES
 from deckhand.coach.finding_schemas import CoachLeak, CoachMatchup, CoachPlanStep, CoachTilt
 from deckhand.coach.notes import (
     MIN_LEAK_DIFFERENCE,
-    describe_hotspot,
     describe_leak,
     describe_losses,
     describe_record,
@@ -24,6 +23,7 @@ LEAK_TARGET_SHARE = 0.7
 MIN_LEAK_TARGET = 1.0
 MIN_FAVORITE_PROBABILITY = 0.55
 UPSET_SAMPLE_SIZE = 30
+MIN_UPSETS = 2
 REVIEWED_UPSET_COUNT = 3
 
 
@@ -72,7 +72,6 @@ def write_leak_step(
     if leak.typical_leak is not None and is_leak_high(leak):
         target = round(max(leak.typical_leak, LEAK_TARGET_SHARE * leak.median_leak), 1)
     sentences = [describe_leak(leak)]
-    sentences += [describe_hotspot(item) for item in leak.hotspots if item.is_significant][:1]
     if is_leak_high(leak) and (cycle_id := _find_cycle_card(card_ids, catalog)):
         sentences.append(
             f"At 9 elixir with no plan, play {catalog.get_name(cycle_id)} at the back."
@@ -90,16 +89,16 @@ def write_leak_step(
 def write_upset_step(battles: Sequence[CoachBattle]) -> CoachPlanStep | None:
     favorite_battles = select_favorite_battles(battles[:UPSET_SAMPLE_SIZE])
     upsets = [battle for battle in favorite_battles if not battle.is_win]
-    if not upsets:
+    if len(upsets) < MIN_UPSETS:
         return None
     worst = sorted(upsets, key=lambda battle: -battle.expected_probability)[:REVIEWED_UPSET_COUNT]
-    subject = "loss" if len(worst) == 1 else f"{len(worst)} losses"
     return CoachPlanStep(
         kind="reviewUpsets",
-        text=f"Go through the {subject} you should have won",
+        text=f"Go through {len(worst)} losses as the favourite",
         reason=(
             f"You lost {len(upsets)} of the {len(favorite_battles)} recent battles in which decks "
-            f"and levels favoured you, one at a {worst[0].expected_probability:.0%} chance."
+            f"and levels favoured you, one with a win chance of "
+            f"{worst[0].expected_probability:.0%}."
         ),
         card_id=worst[0].opponent_archetype.card_id,
         battle_ids=cite_battles(worst),

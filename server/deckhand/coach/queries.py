@@ -40,7 +40,7 @@ async def find_previous_report(
     return (await session.scalars(query.limit(1))).first()
 
 
-def _select_reports(owner: Owner) -> Select[tuple[StoredReport]]:
+def _select_reports(owner: Owner) -> Select[StoredReport]:
     return (
         select(StoredReport)
         .where(is_owned_by(StoredReport.owner_id, owner))

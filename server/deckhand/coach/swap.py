@@ -5,7 +5,6 @@ from statistics import fmean
 
 import numpy as np
 
-from deckhand.builder.deck_balance import MAX_LEVEL_DEFICIT
 from deckhand.cards.catalog import CardCatalog
 from deckhand.cards.deck import Deck, DeckCard
 from deckhand.cards.deck_rules import get_elixir_cost
@@ -19,7 +18,7 @@ from deckhand.players.battle_rules import LADDER_KINDS, get_card_ids
 from deckhand.win_model.model import MIN_COUNTER_TRAINING_BATTLES, FloatArray
 
 MIN_SWAP_OPPONENTS = 10
-MIN_SWAP_GAIN = 0.01
+MIN_SWAP_GAIN = 0.005
 MAX_ELIXIR_CHANGE = 1
 # The model knows no synergies, so the new card must be in this share of the decks that are
 # played with the player's win condition.
@@ -71,7 +70,7 @@ def find_best_swap(loadout: Loadout, snapshot: MetaSnapshot) -> CoachSwap | None
 def _list_swaps(loadout: Loadout, snapshot: MetaSnapshot) -> Iterator[tuple[int, int]]:
     """Yield the ids of the removed and the added card."""
     catalog = snapshot.catalog
-    min_level = loadout.calculate_deck_level(loadout.card_ids) - MAX_LEVEL_DEFICIT
+    min_level = loadout.min_playable_level
     candidates = [
         card
         for card_id in _list_partner_ids(loadout, snapshot)

@@ -24,11 +24,11 @@ MAX_SCRIPTED_LEAK = 3.7
 
 
 def build_battle_log(player: Player, timeline: Timeline) -> list[Payload]:
-    return [_build_entry(player, battle) for battle in schedule_battles(player, timeline)]
+    return [build_log_entry(player, battle) for battle in schedule_battles(player, timeline)]
 
 
 @lru_cache(maxsize=20_000)
-def _build_entry(player: Player, battle: ScheduledBattle) -> Payload:
+def build_log_entry(player: Player, battle: ScheduledBattle) -> Payload:
     generator = np.random.default_rng([player.index, battle.session_index, battle.index])
     opponent = _sample_opponent(generator, player, battle)
     if battle.kind == "duel":

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePlans} from '~/api/billing';
+import {CoachLimitBanner} from '~/components/coach/coachLimitBanner';
 import {AppText} from '~/components/ui/appText';
 import {Banner} from '~/components/ui/banner';
 import {Button} from '~/components/ui/button';
@@ -11,7 +12,7 @@ import {Screen} from '~/components/ui/screen';
 import {TextButton} from '~/components/ui/textButton';
 import type {Checkout} from '~/hooks/useCheckout';
 import {useIsOnline} from '~/hooks/useIsOnline';
-import {useAppNavigation} from '~/navigation/navigationHooks';
+import {useAppNavigation, useRouteParams} from '~/navigation/navigationHooks';
 import type {PlanId} from '~/services/billingService';
 import {useAccountId} from '~/store/accountStore';
 import {AccountBanner} from './accountBanner';
@@ -29,6 +30,7 @@ interface ProOfferProps {
 export function ProOffer({checkout}: ProOfferProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const reason = useRouteParams<'Paywall'>()?.reason;
   const isOnline = useIsOnline();
   const isSignedIn = useAccountId() !== null;
   const {data: plans = [], isFetching, refetch} = usePlans();
@@ -49,6 +51,9 @@ export function ProOffer({checkout}: ProOfferProps): ReactElement {
           onPress={() => plan && checkout.purchase(plan.id)}
         />
       }>
+      {reason === 'coachLimit' && (
+        <CoachLimitBanner destination="CoachReports" />
+      )}
       <AccountHero
         picture={<ProCrest />}
         title={t('account.paywall.heading')}

@@ -1,23 +1,26 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '~/components/ui/button';
-import {useAppNavigation} from '~/navigation/navigationHooks';
+import {getSessionId, type Session} from '~/domain/sessions';
+import {useCoachRequest} from '~/hooks/useCoachRequest';
 
 interface CoachButtonProps {
-  sessionId: string;
-  startedAt: string;
-  /** Newest first. */
-  battleIds: string[];
+  session: Session;
+  isFlexible?: boolean;
 }
 
-export function CoachButton(_props: CoachButtonProps): ReactElement {
+export function CoachButton({
+  session,
+  isFlexible,
+}: CoachButtonProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const request = useCoachRequest(getSessionId(session));
   return (
     <Button
       variant="gold"
       label={t('session.coachMe')}
-      onPress={() => navigation.navigate('CoachReports')}
+      isFlexible={isFlexible}
+      {...request}
     />
   );
 }

@@ -8,7 +8,7 @@ import {DataStamp} from '~/components/ui/dataStamp';
 import type {QueryState} from '~/components/ui/queryView';
 import {Row} from '~/components/ui/row';
 import {formatDateTime} from '~/domain/format';
-import {getEndedAt, getSessionId, type Session} from '~/domain/sessions';
+import {getEndedAt, type Session} from '~/domain/sessions';
 import {useLinkedBattles} from '~/hooks/useLinkedBattles';
 import {LiveWinChanceFigure} from './liveWinChanceFigure';
 import {SessionSummary} from './sessionSummary';
@@ -60,11 +60,7 @@ export function CurrentSessionHeader({
             estimate={sync?.liveWinChance ?? null}
             battleCount={battleCount}
           />
-          <CoachButton
-            sessionId={getSessionId(session)}
-            startedAt={session.startedAt}
-            battleIds={session.battleIds}
-          />
+          <CoachButton session={session} />
         </Row>
       </SessionSummary>
       {alert && <TiltAlertOffer />}

@@ -12,6 +12,8 @@ export const errors = {
   race_not_found: 'No war right now',
   too_many_champions: 'A deck can hold two champions at most.',
   not_enough_cards: 'There aren’t enough cards left to complete this deck.',
+  not_enough_battles: 'The coach needs three 1v1 battles. Play a few more.',
+  report_not_found: 'This report has been deleted.',
   card_not_found: 'This card isn’t in the card list.',
   meta_not_ready: 'The first battles are still being counted. Check back soon.',
   game_api_not_configured: 'This server isn’t connected to the game yet.',

@@ -14,7 +14,7 @@ export type AccountParamList = {
   Credits: undefined;
   SignIn: {hasSessionEnded?: boolean; mode?: 'signIn' | 'signUp'} | undefined;
   ResetPassword: {email: string};
-  Paywall: undefined;
+  Paywall: {reason: 'coachLimit'} | undefined;
 };
 
 export const accountScreens: ScreenMap<AccountParamList> = {

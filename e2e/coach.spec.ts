@@ -1,0 +1,33 @@
+import {pressButton} from './support/accounts';
+import {openNewReport} from './support/coach';
+import {expect, test} from './support/fixtures';
+import {SAMPLE_PLAYERS} from './support/samplePlayers';
+
+test('acceptance check 6: a free player reads one report, then meets the paywall', async ({
+  page,
+}) => {
+  await openNewReport(page, SAMPLE_PLAYERS.tilt.tag);
+  await expect(page.getByTestId('plan-step')).toHaveCount(3);
+  await expect(page.getByText('You tilt after losses')).toBeVisible();
+
+  await page.getByTestId('plan-step').first().click();
+  await page.getByTestId('battle-row').filter({visible: true}).first().click();
+  await expect(
+    page.getByRole('button', {name: 'Elixir trainer'}),
+  ).toBeVisible();
+  for (let screenCount = 0; screenCount < 3; screenCount++) {
+    await pressButton(page, 'Back');
+  }
+
+  await pressButton(page, 'Coach me');
+  await expect(page.getByRole('button', {name: 'Restore'})).toBeVisible();
+  await expect(page.getByText(/The next one unlocks/)).toBeVisible();
+
+  await pressButton(page, 'Reports');
+  await pressButton(page, /^Rename Report of/);
+  await page.getByRole('textbox', {name: 'Name'}).fill('Tilt week');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Delete Tilt week');
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('No reports yet')).toBeVisible();
+});

@@ -1,0 +1,22 @@
+import type {Page} from '@playwright/test';
+import {pressButton} from './accounts';
+import {openApp, openTab} from './fixtures';
+
+export async function openNewReport(
+  page: Page,
+  playerTag: string,
+): Promise<void> {
+  await openApp(page, {playerTag});
+  await openTab(page, 'Session');
+  await pressButton(page, 'Coach me');
+  await page.getByRole('heading', {name: 'Your next session'}).waitFor();
+}
+
+export async function openReportList(
+  page: Page,
+  playerTag: string | null,
+): Promise<void> {
+  await openApp(page, {playerTag});
+  await openTab(page, 'More');
+  await pressButton(page, /Coach reports/);
+}

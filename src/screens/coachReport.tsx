@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCoachReport} from '~/api/coachReports';
+import {getReportName} from '~/components/coach/coachLabels';
+import {ReportActions} from '~/components/coach/reportActions';
+import {ReportBody} from '~/components/coach/reportBody';
+import {QueryView} from '~/components/ui/queryView';
+import {Screen} from '~/components/ui/screen';
+import {Skeleton} from '~/components/ui/skeleton';
+import {useAppNavigation, useRouteParams} from '~/navigation/navigationHooks';
+import {radii} from '~/theme';
+
+const SKELETON_HEIGHTS = [124, 330, 260];
+
+export function CoachReportScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {reportId} = useRouteParams<'CoachReport'>();
+  const query = useCoachReport(reportId);
+  const report = query.data;
+
+  return (
+    <Screen
+      title={t('coach.title')}
+      subtitle={report && getReportName(report)}
+      headerRight={
+        report && (
+          <ReportActions
+            report={report}
+            variant="blue"
+            onDeleted={navigation.goBack}
+          />
+        )
+      }>
+      <QueryView
+        query={query}
+        skeleton={SKELETON_HEIGHTS.map(height => (
+          <Skeleton key={height} height={height} radius={radii.panel} />
+        ))}>
+        {loadedReport => <ReportBody report={loadedReport} />}
+      </QueryView>
+    </Screen>
+  );
+}
