@@ -36,8 +36,11 @@ class PlayerStatistics:
         return float(np.mean(self.leak_quantiles >= np.float32(elixir_leaked)))
 
     def get_opponent_level(self, trophies: int) -> float | None:
-        """Return the typical mean card level of an opposing deck at `trophies`."""
-        if self.range_trophies.size == 0:
+        """Return the typical mean card level of an opposing deck at `trophies`.
+
+        Return `None` below the lowest measured range, where levels fall too fast to extrapolate.
+        """
+        if self.range_trophies.size == 0 or trophies < self.range_trophies[0] - TROPHY_RANGE_WIDTH:
             return None
         return float(np.interp(trophies, self.range_trophies, self.range_opponent_levels))
 
