@@ -1,14 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {type ReactElement, useState} from 'react';
-import {useWatch} from 'react-hook-form';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
-import {usePlayerProfile} from '~/api/players';
 import type {PlayerProfile} from '~/api/schema';
-import {normalizeTag} from '~/domain/playerTag';
 import {useIsOnline} from '~/hooks/useIsOnline';
-import {useTagForm} from '~/hooks/useTagForm';
-import {getErrorMessage} from '~/i18n/getErrorMessage';
+import {useTagLookup} from '~/hooks/useTagLookup';
 import {PlayerSummary} from '../players/playerSummary';
 import {TagField} from '../players/tagField';
 import {Banner} from '../ui/banner';
@@ -23,23 +18,7 @@ interface LinkTagFormProps {
 export function LinkTagForm({onConfirm}: LinkTagFormProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const form = useTagForm();
-  const input = useWatch({control: form.control, name: 'tag'});
-  const [submittedTag, setSubmittedTag] = useState<string | null>(null);
-  // Editing the field discards the result, so that a profile is never confirmed for another tag.
-  const lookupTag = normalizeTag(input) === submittedTag ? submittedTag : null;
-  const query = usePlayerProfile(lookupTag);
-  const profile = query.data;
-  const hasFailed = query.isError && !query.isFetching && !profile && isOnline;
-
-  const findPlayer = form.handleSubmit(({tag}) => {
-    Keyboard.dismiss();
-    form.setValue('tag', tag);
-    setSubmittedTag(tag);
-    if (tag === lookupTag) {
-      query.refetch();
-    }
-  });
+  const {form, profile, error, isFetching, findPlayer} = useTagLookup();
 
   return (
     <Panel>
@@ -47,7 +26,7 @@ export function LinkTagForm({onConfirm}: LinkTagFormProps): ReactElement {
         form={form}
         label={t('onboarding.tag.label')}
         hint={t('onboarding.tag.hint')}
-        error={hasFailed ? getErrorMessage(query.error) : undefined}
+        error={error}
         onSubmit={findPlayer}
       />
       {!isOnline && !profile && (
@@ -67,7 +46,7 @@ export function LinkTagForm({onConfirm}: LinkTagFormProps): ReactElement {
       ) : (
         <Button
           label={t('onboarding.find')}
-          isLoading={query.isFetching}
+          isLoading={isFetching}
           isDisabled={!isOnline}
           onPress={findPlayer}
         />
