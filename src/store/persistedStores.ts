@@ -4,6 +4,7 @@ import type {StoreLifecycle} from './createPersistedStore';
 import {useDeckListStore} from './deckListStore';
 import {useExcusedMembersStore} from './excusedMembersStore';
 import {useProfileStore} from './profileStore';
+import {useRecentPlayersStore} from './recentPlayersStore';
 import {useSavedDecksStore} from './savedDecksStore';
 import {useSessionEditsStore} from './sessionEditsStore';
 import {useTiltAlertsStore} from './tiltAlertsStore';
@@ -20,6 +21,7 @@ export const PERSISTED_STORES: StoreLifecycle[] = [
   useDeckListStore,
   useExcusedMembersStore,
   useProfileStore,
+  useRecentPlayersStore,
   useSavedDecksStore,
   useSessionEditsStore,
   useTiltAlertsStore,

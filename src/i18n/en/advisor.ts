@@ -1,1 +1,63 @@
-export const advisor = {} as const;
+export const advisor = {
+  title: 'Upgrade advisor',
+  tagline: 'Where your gold wins the most battles',
+  noTag: 'See which meta decks you can play and which cards to upgrade next.',
+  lockedTitle: 'Spend gold where it wins',
+  lockedBody:
+    'Meta decks you can play today with your own cards, and every upgrade ranked by win rate gained per gold.',
+  segments: {decks: 'Play now', upgrades: 'Upgrades', near: 'Not yet'},
+  atLevels: 'at your levels',
+  estimated: 'estimated',
+  forms: {evolution: 'Evo {{name}}', hero: 'Hero {{name}}'},
+  current: {
+    title: 'Your deck',
+    opponents: 'opponents {{level}}',
+  },
+  decks: {
+    title: 'Meta decks for you',
+    band: '{{band}} trophies',
+    allLadder: 'All ladder',
+    bandFallback:
+      'Few decks from your trophy range fit your cards, so these come from all of ladder.',
+    info: 'You own all eight cards, none is below level {{minLevel}} (two under your deck’s average), and your own evolutions and heroes fill as many special slots as in your deck.\n\nThe win rate is the deck’s ladder record, pulled toward the average when it has few battles, then moved by the gap between your levels and your opponents’. Evolutions, heroes and your own skill aren’t counted.',
+    noneTitle: 'No meta deck is ready yet',
+    noneMessage: 'Each needs a new card, an upgrade or an unlock.',
+    noMetaMessage: 'No ladder deck has enough battles yet.',
+    seeNear: 'Nearest',
+    builtTitle: 'Built from your best cards',
+    builtInfo:
+      'Each starts with the cards of a meta deck that you have at level {{minLevel}} or more, and fills the gaps with cards that win beside them.\n\nFew people play these exact eight cards, so the win rate is an estimate from each card’s results.',
+    versusCurrent: '{{points}} pts vs your deck',
+    withoutForms: 'Usually played with {{forms}}, which you don’t have.',
+  },
+  upgrades: {
+    title: 'Best value first',
+    info: 'A level on one card lifts a deck’s average level by an eighth, and ladder battles show what that is worth. Each deck’s gain is listed under the card.\n\nTo rank cards, Deckhand assumes you mostly play your own deck, and sometimes one of your four best other decks. That overall gain is divided by the gold. A card below level {{minLevel}} is costed all the way up to it.',
+    ready: 'Ready ({{count}})',
+    readyBadge: 'Ready',
+    levels: 'Level {{level}} → {{targetLevel}}',
+    perGold: 'pts / {{gold}} gold',
+    deckGain: '{{name}} {{points}} pts',
+    maxedTitle: 'Your decks are maxed',
+    maxedMessage: 'No upgrade would lift a deck you can play. Save the gold.',
+    noEffectTitle: 'Not enough battles yet',
+    noEffectMessage:
+      'Deckhand can’t measure what a level is worth until it has counted more battles.',
+    formsTitle: 'Unlock next',
+    formsInfo:
+      'Evolutions and heroes you don’t have, for cards you own, that your playable and nearest meta decks are usually played with.',
+    formDecks: 'For {{names}}',
+  },
+  near: {
+    title: 'Nearest meta decks',
+    info: 'Meta decks that need the fewest cards, upgrades and unlocks before you can play them. Decks well below the average win rate are left out.\n\n“Once ready” is the win rate to expect with every card at level {{minLevel}} or more.',
+    onceReady: '{{winRate}} for you once ready',
+    metaWinRate: 'on ladder',
+    find: 'Find {{name}}',
+    upgrade: '{{name}} {{level}} → {{targetLevel}}',
+    unlockAll: 'Unlock {{forms}}',
+    unlockSome: 'Unlock {{number}} of: {{forms}}',
+    emptyTitle: 'Nothing left to work toward',
+    emptyMessage: 'No strong meta deck is out of your reach right now.',
+  },
+} as const;

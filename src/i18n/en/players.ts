@@ -1,1 +1,62 @@
-export const players = {} as const;
+export const players = {
+  lookup: {
+    title: 'Player lookup',
+    tagLabel: 'Player tag',
+    tagHint: 'It’s under the name on their profile in the game.',
+    submit: 'Look up',
+    offline: 'Players you’ve already opened still work.',
+    recent: 'Recent searches',
+    remove: 'Remove {{name}}',
+    removed: 'Removed {{name}}',
+    opponents: 'Your last opponents',
+    emptyTitle: 'Scout any player',
+    emptyMessage: 'See their decks, card levels and last 25 battles.',
+  },
+  profile: {
+    title: 'Player',
+    trophies: 'Trophies',
+    bestTrophies: 'Best',
+    lifetimeRecord:
+      'All time: {{wins, number}} wins, {{losses, number}} losses',
+    threeCrownWins: '3-crown wins',
+    arena: 'Arena {{number}} · {{name}}',
+    noClan: 'No clan',
+    leagues: {
+      league2: 'Master II',
+      league3: 'Master III',
+      league4: 'Champion',
+      league5: 'Grand Champion',
+      league6: 'Royal Champion',
+      league7: 'Ultimate Champion',
+    },
+    skill: 'Skill',
+    skillTitle: 'Skill score',
+    skillInfo:
+      'For each of the last 100 one-on-one battles, Deckhand works out the chance of winning from both decks and their card levels. The score rises with every win above that prediction and falls with every win below it.\n\n50 is an average player. It appears after 20 battles, and stays closer to 50 until there are many.',
+    skillLevels: {
+      above: 'Skill: wins more than the cards predict',
+      average: 'Skill: wins as often as the cards predict',
+      below: 'Skill: wins less than the cards predict',
+      unknown: 'The skill score needs 20 one-on-one battles',
+    },
+    staleTitle: 'The game isn’t answering',
+    staleBody: 'This is the profile as of {{time}}.',
+    copyTag: 'Copy tag',
+    tagCopied: 'Tag copied',
+  },
+  decks: {
+    current: 'Current deck',
+    recent: 'Recent decks',
+    info: 'Every deck played in these battles, most played first. Each round of a duel counts for its own deck.',
+    details: 'Details',
+    showMore: 'Show {{count}} more',
+    incomplete:
+      'The game leaves this deck’s champion off the profile, so it can’t be copied.',
+  },
+  battles: {
+    title_one: 'Last battle',
+    title_other: 'Last {{count}} battles',
+    emptyTitle: 'No recent battles',
+    emptyMessage: 'The game lists no battles for this player right now.',
+  },
+} as const;

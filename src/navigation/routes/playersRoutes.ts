@@ -1,3 +1,5 @@
+import {PlayerLookupScreen} from '~/screens/playerLookup';
+import {PlayerProfileScreen} from '~/screens/playerProfile';
 import type {ScreenMap} from '../screenMap';
 
 export type PlayersParamList = {
@@ -5,4 +7,7 @@ export type PlayersParamList = {
   PlayerProfile: {playerTag: string};
 };
 
-export const playersScreens: ScreenMap<PlayersParamList> = {};
+export const playersScreens: ScreenMap<PlayersParamList> = {
+  PlayerLookup: PlayerLookupScreen,
+  PlayerProfile: PlayerProfileScreen,
+};
