@@ -83,10 +83,10 @@ describe('Upgrade advisor', () => {
     },
   );
 
-  it('leads to the nearest decks when none is playable', async () => {
-    await renderAdvisor('pro', {decks: []});
+  it('says what the nearest deck needs', async () => {
+    await renderAdvisor('pro');
 
-    await pressButton('Nearest');
+    await openSegment('Not yet');
 
     expect(screen.getByTestId('nearDeck')).toHaveTextContent(/Find Princess/);
   });

@@ -30,12 +30,7 @@ export function AdviceView({advice}: AdviceViewProps): ReactElement {
         value={segment}
         onChange={setSegment}
       />
-      {segment === 'decks' && (
-        <PlayableDecks
-          advice={advice}
-          onShowNearDecks={() => setSegment('near')}
-        />
-      )}
+      {segment === 'decks' && <PlayableDecks advice={advice} />}
       {segment === 'upgrades' && (
         <>
           <UpgradeList advice={advice} />

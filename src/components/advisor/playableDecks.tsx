@@ -9,13 +9,9 @@ import {PlayableDeckPanel} from './playableDeckPanel';
 
 interface PlayableDecksProps {
   advice: UpgradeAdvice;
-  onShowNearDecks(): void;
 }
 
-export function PlayableDecks({
-  advice,
-  onShowNearDecks,
-}: PlayableDecksProps): ReactElement {
+export function PlayableDecks({advice}: PlayableDecksProps): ReactElement {
   const {t} = useTranslation();
   const {decks, builtDecks, nearDecks, trophyBand, minLevel} = advice;
   const renderDeck = (deck: AdvisedDeck, index: number): ReactElement => (
@@ -46,11 +42,6 @@ export function PlayableDecks({
             nearDecks.length > 0
               ? t('advisor.decks.noneMessage')
               : t('advisor.decks.noMetaMessage')
-          }
-          action={
-            nearDecks.length > 0
-              ? {label: t('advisor.decks.seeNear'), onPress: onShowNearDecks}
-              : undefined
           }
         />
       )}

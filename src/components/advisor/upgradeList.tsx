@@ -4,6 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UpgradeAdvice} from '~/api/schema';
 import {ShowAllButton} from '../deckDetail/showAllButton';
+import {AppText} from '../ui/appText';
 import {Chip} from '../ui/chip';
 import {EmptyState} from '../ui/emptyState';
 import {SectionHeader} from '../ui/sectionHeader';
@@ -35,6 +36,9 @@ export function UpgradeList({
 
   // The power of ten nearest to the best upgrade's cost keeps a beginner's figures readable.
   const goldUnit = 10 ** Math.round(Math.log10(bestUpgrade.gold));
+  const isCurrentDeckMaxed = currentDeck?.cards.every(card =>
+    upgrades.every(({cardId}) => cardId !== card.cardId),
+  );
   const ready = upgrades.filter(hasCopies);
   const listed = isReadyOnly && ready.length > 0 ? ready : upgrades;
   return (
@@ -51,6 +55,11 @@ export function UpgradeList({
           />
         }
       />
+      {isCurrentDeckMaxed && (
+        <AppText variant="caption">
+          {t('advisor.upgrades.currentMaxed')}
+        </AppText>
+      )}
       {(isExpanded ? listed : listed.slice(0, COLLAPSED_COUNT)).map(upgrade => (
         <UpgradeRow
           key={upgrade.cardId}

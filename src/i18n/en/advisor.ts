@@ -21,9 +21,8 @@ export const advisor = {
       'Few decks from your trophy range fit your cards, so these come from all of ladder.',
     info: 'You own all eight cards, none is below level {{minLevel}} (two under your deck’s average), and your own evolutions and heroes fill as many special slots as in your deck.\n\nThe win rate is the deck’s ladder record, pulled toward the average when it has few battles, then moved by the gap between your levels and your opponents’. Evolutions, heroes and your own skill aren’t counted.',
     noneTitle: 'No meta deck is ready yet',
-    noneMessage: 'Each needs a new card, an upgrade or an unlock.',
+    noneMessage: '“Not yet” shows what the nearest ones need.',
     noMetaMessage: 'No ladder deck has enough battles yet.',
-    seeNear: 'Nearest',
     builtTitle: 'Built from your best cards',
     builtInfo:
       'Each starts with the cards of a meta deck that you have at level {{minLevel}} or more, and fills the gaps with cards that win beside them.\n\nFew people play these exact eight cards, so the win rate is an estimate from each card’s results.',
@@ -38,6 +37,7 @@ export const advisor = {
     levels: 'Level {{level}} → {{targetLevel}}',
     perGold: 'pts / {{gold}} gold',
     deckGain: '{{name}} {{points}} pts',
+    currentMaxed: 'Your deck is maxed, so these are for your next best decks.',
     maxedTitle: 'Your decks are maxed',
     maxedMessage: 'No upgrade would lift a deck you can play. Save the gold.',
     noEffectTitle: 'Not enough battles yet',
