@@ -57,6 +57,7 @@ export const decks = {
   lowDataBattles_other: '{{count, number}} battles · low data',
   row: {
     average: 'avg',
+    elixir: '{{elixir}} elixir',
     yourDeck: 'Your deck',
     summary:
       '{{name}}: {{winRate}} win rate, {{battles}} battles, {{elixir}} average elixir',
