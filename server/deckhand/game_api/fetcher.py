@@ -19,8 +19,8 @@ from deckhand.game_api.transport import send_request
 from deckhand.rate_limits import enforce_rate_limit
 from deckhand.resources import Resources
 
-# A parsed battle log takes about 0.5 MB.
-MAX_MEMORY_ENTRIES = 200
+# A parsed profile or battle log takes about 0.15 MB.
+MAX_MEMORY_ENTRIES = 600
 
 ValueT = TypeVar("ValueT")
 

@@ -24,13 +24,19 @@ class Priority(StrEnum):
     BACKGROUND = "background"
 
 
+def create_background_lock(_resources: Resources) -> asyncio.Lock:
+    return asyncio.Lock()
+
+
 async def acquire_quota(resources: Resources, priority: Priority) -> None:
     """Wait until one request may be sent. Background requests leave the users' share unused."""
     settings = resources.get_singleton(load_game_api_settings)
     total_rate = settings.game_api_requests_per_second
     if priority is Priority.BACKGROUND:
         background_rate = max(1, int(total_rate * (1 - settings.game_api_user_share)))
-        await _wait_for_window(resources, RateLimitItemPerSecond(background_rate), "background")
+        # One waiter per process, so that a crawler's many downloads cannot starve war polling.
+        async with resources.get_singleton(create_background_lock):
+            await _wait_for_window(resources, RateLimitItemPerSecond(background_rate), "background")
     await _wait_for_pause(resources, priority)
     await _wait_for_window(resources, RateLimitItemPerSecond(total_rate), "total")
 

@@ -17,6 +17,8 @@ DEFAULT_RETRY_SECONDS = 5
 MAX_RETRY_SECONDS = 600
 # Users' requests are still sent during these outages, and so notice their end first.
 BACKGROUND_PAUSE_SECONDS = 60
+# Jobs normally queue for quota, which is no sign of an outage.
+BACKGROUND_QUOTA_TIMEOUT_SECONDS = 60
 MAX_LOGGED_BODY_LENGTH = 200
 MAX_AGE = re.compile(r"max-age=([0-9]{1,6})")
 OUTAGE_BY_STATUS: dict[int, tuple[OutageCode, str]] = {
@@ -44,13 +46,16 @@ async def send_request(
     if token is None:
         raise GameApiUnavailableError(OutageCode.NOT_CONFIGURED, "GAME_API_TOKEN is not set.")
     timeout_seconds = resources.get_singleton(load_game_api_settings).game_api_timeout_seconds
+    quota_seconds = BACKGROUND_QUOTA_TIMEOUT_SECONDS if priority is Priority.BACKGROUND else 0
     try:
-        async with asyncio.timeout(timeout_seconds):
+        async with asyncio.timeout(quota_seconds + timeout_seconds):
             await acquire_quota(resources, priority)
-            response = await resources.http_client.get(
-                resources.settings.game_api_url.rstrip("/") + path,
-                headers={"Authorization": f"Bearer {token.get_secret_value().strip()}"},
-            )
+            async with asyncio.timeout(timeout_seconds):
+                response = await resources.http_client.get(
+                    resources.settings.game_api_url.rstrip("/") + path,
+                    headers={"Authorization": f"Bearer {token.get_secret_value().strip()}"},
+                    timeout=None,
+                )
     except (TimeoutError, httpx.TimeoutException) as error:
         message = f"The game API did not answer within {timeout_seconds:g} s."
         raise GameApiUnavailableError(OutageCode.TIMEOUT, message) from error

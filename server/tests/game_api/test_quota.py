@@ -73,3 +73,16 @@ async def test_maintenance_pauses_background_requests_only(game_api, http_stub, 
         await create_background_game_api(resources).fetch_player(OPPONENT_TAG)
 
     assert (await game_api.fetch_player(OPPONENT_TAG)).value.tag == OPPONENT_TAG
+
+
+async def test_background_wait_for_quota_does_not_count_as_a_timeout(resources, http_stub):
+    http_stub.add_json(f"/players/{PLAYER_TAG}/battlelog", [])
+    override_game_api_settings(
+        resources, game_api_requests_per_second=2, game_api_timeout_seconds=0.5
+    )
+    game_api = create_background_game_api(resources)
+
+    # The background rate is one request a second, so the second request waits longer than 0.5 s.
+    logs = [await game_api.download_battle_log(PLAYER_TAG) for _ in range(2)]
+
+    assert logs == [b"[]", b"[]"]
