@@ -15,6 +15,8 @@ from deckhand.billing.verifier import InvalidPurchaseError, PurchaseVerifier, Ve
 from deckhand.errors import ApiError
 
 RECHECK_INTERVAL = timedelta(hours=12)
+# A store can record a renewal shortly after the expiry; Pro is off until it is seen.
+PENDING_RENEWAL_INTERVAL = timedelta(minutes=5)
 # Both stores retry a failed payment for up to 60 days.
 BILLING_RETRY_PERIOD = timedelta(days=60)
 
@@ -36,12 +38,14 @@ async def claim_purchase(
 
 def build_subscription_state(purchase: VerifiedPurchase) -> dict[str, object]:
     """Return the `Subscription` columns that follow the store."""
+    is_renewal_pending = purchase.status != "expired" and purchase.expires_at <= datetime.now(UTC)
+    delay = PENDING_RENEWAL_INTERVAL if is_renewal_pending else RECHECK_INTERVAL
     return {
         "plan": purchase.product_id,
         "status": purchase.status,
         "expires_at": purchase.expires_at,
         "will_renew": purchase.will_renew,
-        "next_check_at": calculate_next_check(purchase.expires_at, delay=RECHECK_INTERVAL),
+        "next_check_at": calculate_next_check(purchase.expires_at, delay=delay),
     }
 
 

@@ -43,6 +43,15 @@ async def test_period_end_follows_the_store(
     assert (await recheck_after(days=30)).status == expected_status
 
 
+async def test_renewal_recorded_after_the_expiry_is_seen_within_minutes(
+    http_stub, account, recheck_after
+):
+    await recheck_after(days=30, minutes=1)
+    http_stub.add_json(PLAY_STORE_PATH, build_play_purchase(account.id, days_left=60))
+
+    assert (await recheck_after(days=30, minutes=7)).pro
+
+
 async def test_refund_ends_pro_before_the_period_does(http_stub, account, recheck_after):
     purchase = build_play_purchase(account.id, state="EXPIRED", days_left=0)
     http_stub.add_json(PLAY_STORE_PATH, purchase)
