@@ -3,11 +3,10 @@ from typing import Annotated, Literal
 from pydantic import Field, field_validator
 
 from deckhand.battles.modes import MetaMode
-from deckhand.cards.deck import DECK_SIZE, Deck
+from deckhand.cards.deck import DECK_SIZE, MAX_CARD_ID, Deck
 from deckhand.meta.schemas import CardFormName, MetaContext
 from deckhand.schemas import ApiModel
 
-MAX_CARD_ID = 999_999_999
 MAX_EXCLUDED_CARDS = 150
 
 CardId = Annotated[int, Field(ge=0, le=MAX_CARD_ID)]

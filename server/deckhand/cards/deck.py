@@ -5,6 +5,8 @@ from typing import Literal
 from deckhand.schemas import ApiModel
 
 DECK_SIZE = 8
+# The bound on a card id in a request. A deck key allows nine digits per card.
+MAX_CARD_ID = 999_999_999
 
 
 class DeckCard(ApiModel):

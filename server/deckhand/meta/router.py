@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, FastAPI, Path, Query, Response
 
 from deckhand.battles.modes import MetaMode
+from deckhand.cards.deck import MAX_CARD_ID
 from deckhand.cards.deck_rules import DECK_KEY_PATTERN, parse_deck_key
 from deckhand.cards.trophy_bands import TrophyBand
 from deckhand.errors import ApiError
@@ -30,7 +31,6 @@ from deckhand.meta.schemas import (
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.meta.store import get_snapshot_store
 
-MAX_CARD_ID = 2**31 - 1
 MAX_MEAN_LEVEL = 30
 MAX_TROPHIES = 100_000
 

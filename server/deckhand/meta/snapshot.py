@@ -70,11 +70,6 @@ class MetaSnapshot:
         """Return the wins, losses and draws of any eight cards in the period."""
         return np.asarray(self._get_outcomes(mode, self.vocabulary.get_indexes([card_ids]))[0])
 
-    def predict_field_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
-        """Return the modelled win rate against the mode's opponents, centred on its average."""
-        decks = self.vocabulary.get_indexes([card_ids])
-        return float(self._predict_field_win_rates(mode, decks)[0])
-
     def estimate_win_rate(self, mode: MetaMode, card_ids: Sequence[int]) -> float:
         return float(self.estimate_win_rates(mode, self.vocabulary.get_indexes([card_ids]))[0])
 
@@ -115,6 +110,7 @@ class MetaSnapshot:
         return outcomes
 
     def _predict_field_win_rates(self, mode: MetaMode, decks: CardIndexes) -> FloatArray:
+        """Return the modelled win rates against the mode's opponents, centred on its average."""
         statistics = self.modes[mode]
         battle_count = max(statistics.battle_count, 1)
         opponent_usage = statistics.cards.opponent_battles / battle_count

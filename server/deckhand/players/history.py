@@ -24,13 +24,6 @@ LINKED_RETENTION = timedelta(days=35)
 LOOKUP_RETENTION = timedelta(days=1)
 
 
-async def fetch_history(
-    session: AsyncSession, game_api: GameApi, tag: str
-) -> Fetched[list[GameBattle]]:
-    """Return every known battle of the player, newest first, including the current log's."""
-    return await merge_log(session, tag, await fetch_log(session, game_api, tag))
-
-
 async def fetch_log(
     session: AsyncSession, game_api: GameApi, tag: str
 ) -> Fetched[list[GameBattle]]:

@@ -6,6 +6,7 @@ from statistics import fmean
 
 from deckhand.game_api.battles import BattleResult, GameBattle
 from deckhand.meta.snapshot import MetaSnapshot
+from deckhand.meta.win_rates import Z_SCORE_95
 from deckhand.players.battle_rules import calculate_level_gap, get_card_ids, get_reference_mode
 from deckhand.players.battle_schemas import LiveWinChance
 
@@ -13,7 +14,6 @@ MIN_FORM_BATTLES = 5
 MAX_FORM_BATTLES = 10
 # Assumes that players' true win rates have a standard deviation of 7 points around the prediction.
 FORM_PRIOR_BATTLES = 50
-Z_SCORE_95 = 1.96
 
 
 def estimate_live_win_chance(

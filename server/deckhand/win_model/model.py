@@ -147,7 +147,8 @@ class WinModel:
 
     def _calculate_level_terms(self, level_gaps: ArrayLike) -> FloatArray:
         gaps = np.asarray(level_gaps, dtype=np.float64)
-        return self.level_coefficient * gaps.clip(-MAX_LEVEL_GAP, MAX_LEVEL_GAP)
+        capped_gaps: FloatArray = gaps.clip(-MAX_LEVEL_GAP, MAX_LEVEL_GAP)
+        return self.level_coefficient * capped_gaps
 
     def _calculate_matchup_terms(
         self, decks: CardIndexes, opponent_decks: CardIndexes
