@@ -6,11 +6,9 @@ import {MissingBattleState} from '~/components/battles/missingBattleState';
 import {Button} from '~/components/ui/button';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
-import {Skeleton} from '~/components/ui/skeleton';
 import {formatDateTime, joinDetails} from '~/domain/format';
 import {useBattle} from '~/hooks/useBattle';
 import {useAppNavigation, useRouteParams} from '~/navigation/navigationHooks';
-import {radii} from '~/theme';
 
 const SKELETON_HEIGHTS = [140, 130, 210, 260];
 
@@ -48,9 +46,7 @@ export function BattleDetailScreen(): ReactElement {
       <QueryView
         query={query}
         hasBanner={false}
-        skeleton={SKELETON_HEIGHTS.map(height => (
-          <Skeleton key={height} height={height} radius={radii.panel} />
-        ))}>
+        skeleton={<SkeletonPanels heights={SKELETON_HEIGHTS} />}>
         {loadedBattle =>
           loadedBattle ? (
             <BattleExplanation battle={loadedBattle} />

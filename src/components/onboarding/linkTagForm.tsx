@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlayerProfile} from '~/api/schema';
@@ -6,8 +5,8 @@ import {useIsOnline} from '~/hooks/useIsOnline';
 import {useTagLookup} from '~/hooks/useTagLookup';
 import {PlayerSummary} from '../players/playerSummary';
 import {TagField} from '../players/tagField';
-import {Banner} from '../ui/banner';
 import {Button} from '../ui/button';
+import {OfflineBanner} from '../ui/offlineBanner';
 import {Panel} from '../ui/panel';
 
 interface LinkTagFormProps {
@@ -30,12 +29,7 @@ export function LinkTagForm({onConfirm}: LinkTagFormProps): ReactElement {
         onSubmit={findPlayer}
       />
       {!isOnline && !profile && (
-        <Banner
-          tone="notice"
-          icon={WifiOff}
-          title={t('common.offlineTitle')}
-          message={t('onboarding.offline')}
-        />
+        <OfflineBanner message={t('onboarding.offline')} />
       )}
       {profile && <PlayerSummary profile={profile} />}
       {profile ? (

@@ -60,6 +60,21 @@ export function SkeletonRows({count = 6}: SkeletonRowsProps): ReactElement {
   );
 }
 
+interface SkeletonPanelsProps {
+  heights: number[];
+}
+
+/** One panel-shaped placeholder per height. */
+export function SkeletonPanels({heights}: SkeletonPanelsProps): ReactElement {
+  return (
+    <>
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} radius={radii.panel} />
+      ))}
+    </>
+  );
+}
+
 interface SkeletonGroupProps {
   children: ReactNode;
 }
