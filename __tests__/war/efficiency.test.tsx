@@ -2,8 +2,9 @@ import {fireEventAsync, screen} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {SAMPLE_EFFICIENCY} from '../../dev/fakeServer/warRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
-import {findRowNames, pressButton, WAR_OPTIONS} from './warScreen';
+import {findRowNames, WAR_OPTIONS} from './warScreen';
 
 function openEfficiency(tier, options = {}) {
   const route = ['ClanWar', {segment: 'efficiency'}];

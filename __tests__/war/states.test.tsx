@@ -6,8 +6,9 @@ import {
   createWarStatus,
 } from '../../dev/fakeServer/warFactories';
 import {addWarRoutes} from '../../dev/fakeServer/warRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {setOnline} from '../../dev/testing/renderApp';
-import {openWar, pressButton} from './warScreen';
+import {openWar} from './warScreen';
 
 const NO_RACE = {day: null, standings: [], participants: []};
 

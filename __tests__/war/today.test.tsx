@@ -2,8 +2,9 @@ import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {FAKE_PLAYER_TAGS} from '../../dev/fakeServer/playersRoutes';
 import {createWarStatus} from '../../dev/fakeServer/warFactories';
+import {pressButton} from '../../dev/testing/actions';
 import {restartApp} from '../../dev/testing/renderApp';
-import {findRowNames, openWar, pressButton} from './warScreen';
+import {findRowNames, openWar} from './warScreen';
 
 describe('Clan War, today', () => {
   it('acceptance check 8: lists the two members at 0 decks first and names both in the shared text', async () => {

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen, within} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {FAKE_PLAYER_TAGS} from '../../dev/fakeServer/playersRoutes';
 import {renderApp} from '../../dev/testing/renderApp';
@@ -17,10 +17,6 @@ export function openWar({
     server.reply('get', '/clans/{tag}/war', () => status);
   }
   return renderApp({...WAR_OPTIONS, server, ...options});
-}
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 /** The names in the rows with `testID`, from top to bottom. */

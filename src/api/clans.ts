@@ -15,7 +15,7 @@ export function useWarStatus(
   tag: string | null,
   {isPulling}: {isPulling: boolean},
 ): UseQueryResult<WarStatus> {
-  return useQuery<WarStatus>({
+  return useQuery({
     queryKey: getWarStatusKey(tag),
     queryFn:
       tag === null
@@ -42,7 +42,7 @@ export function storeWarStatus(status: WarStatus): void {
 export function useClanEfficiency(
   tag: string | null,
 ): UseQueryResult<ClanEfficiency> {
-  return useQuery<ClanEfficiency>({
+  return useQuery({
     queryKey: ['clanEfficiency', useAccountId(), tag],
     queryFn:
       tag === null

@@ -1,4 +1,4 @@
-"""Fetches each watched clan's war once, and emits it to the clan's room if it has changed."""
+"""Fetches a clan's war, and emits it to the clan's room if it has changed."""
 
 import asyncio
 import hashlib
@@ -10,12 +10,10 @@ import structlog
 from deckhand.clans.rooms import UPDATE_EVENT, build_room_name, create_room_manager
 from deckhand.clans.schemas import WarPhase, WarStatus
 from deckhand.clans.service import fetch_war_status
-from deckhand.clans.watch_list import list_watched_clans
 from deckhand.errors import ApiError
 from deckhand.game_api.client import create_background_game_api
 from deckhand.resources import Resources
 
-CONCURRENCY = 8
 # Keeps other workers off a clan during its poll, and stays in place after a failure.
 CLAIM_DURATION = timedelta(seconds=60)
 DIGEST_RETENTION = timedelta(hours=1)
@@ -27,16 +25,10 @@ def create_emitter(resources: Resources) -> socketio.AsyncRedisManager:
     return create_room_manager(resources, is_write_only=True)
 
 
-async def poll_watched_clans(resources: Resources) -> None:
-    clan_tags = iter(await list_watched_clans(resources))
-
-    async def poll_remaining_clans() -> None:
-        for clan_tag in clan_tags:
-            await _poll_clan(resources, clan_tag)
-
+async def poll_clans(resources: Resources, *, clan_tags: list[str]) -> None:
     async with asyncio.TaskGroup() as group:
-        for _ in range(CONCURRENCY):
-            group.create_task(poll_remaining_clans())
+        for clan_tag in clan_tags:
+            group.create_task(_poll_clan(resources, clan_tag))
 
 
 async def _poll_clan(resources: Resources, clan_tag: str) -> None:

@@ -4,8 +4,8 @@ from unittest.mock import AsyncMock
 import pytest
 
 from deckhand.clans import watch_list
-from deckhand.clans.polling import create_emitter, poll_watched_clans
-from deckhand.clans.watch_list import add_watched_clan
+from deckhand.clans.polling import create_emitter, poll_clans
+from deckhand.clans.watch_list import add_watched_clan, list_watched_clans
 from tests.clans.factories import stub_war
 from tests.game_api.factories import CLAN_TAG
 
@@ -18,6 +18,10 @@ def emit(resources, http_stub):
     emitter = resources.get_singleton(create_emitter)
     emitter.emit = AsyncMock()
     return emitter.emit
+
+
+async def poll_watched_clans(resources):
+    await poll_clans(resources, clan_tags=await list_watched_clans(resources))
 
 
 async def test_clan_is_fetched_once_however_many_watch(resources, http_stub, emit):
