@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from http import HTTPStatus
 
+import psycopg
 import redis.exceptions
 import sqlalchemy.exc
 import structlog
@@ -52,6 +53,7 @@ def register_error_handlers(app: FastAPI) -> None:
         location = ".".join(str(part) for part in first_error["loc"])
         return ApiError(422, "invalid_request", f"{location}: {first_error['msg']}").to_response()
 
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(sqlalchemy.exc.OperationalError)
     @app.exception_handler(sqlalchemy.exc.TimeoutError)
     @app.exception_handler(redis.exceptions.ConnectionError)

@@ -1,21 +1,22 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 
-from deckhand.dependencies import AppResources
+from deckhand.dependencies import get_resources
 from deckhand.errors import ApiError
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.meta.store import get_snapshot_store
 
 
-async def get_optional_snapshot(resources: AppResources) -> MetaSnapshot | None:
-    return await get_snapshot_store(resources).get_snapshot()
+async def get_optional_snapshot(request: Request) -> MetaSnapshot | None:
+    return await get_snapshot_store(await get_resources(request)).get_snapshot()
 
 
 OptionalSnapshot = Annotated[MetaSnapshot | None, Depends(get_optional_snapshot)]
 
 
-async def get_current_snapshot(snapshot: OptionalSnapshot) -> MetaSnapshot:
+async def get_current_snapshot(request: Request) -> MetaSnapshot:
+    snapshot = await get_optional_snapshot(request)
     if snapshot is None:
         message = (
             "No meta snapshot is published yet. Import battles, then run `deckhand refresh-meta`."

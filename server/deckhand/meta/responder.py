@@ -6,8 +6,8 @@ from typing import Annotated, TypeVarTuple
 from fastapi import Depends, Request, Response
 
 from deckhand.body_cache import BodyCache
-from deckhand.dependencies import AppResources
-from deckhand.meta.dependencies import CurrentSnapshot
+from deckhand.dependencies import get_resources
+from deckhand.meta.dependencies import get_current_snapshot
 from deckhand.meta.snapshot import MetaSnapshot
 from deckhand.resources import Resources
 from deckhand.schemas import ApiModel
@@ -39,9 +39,8 @@ class SnapshotResponder:
         )
 
 
-async def create_responder(
-    request: Request, resources: AppResources, snapshot: CurrentSnapshot
-) -> SnapshotResponder:
+async def create_responder(request: Request) -> SnapshotResponder:
+    resources, snapshot = await get_resources(request), await get_current_snapshot(request)
     return SnapshotResponder(request, resources.get_singleton(create_meta_cache), snapshot)
 
 

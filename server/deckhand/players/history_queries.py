@@ -1,15 +1,17 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import delete, insert, select, text
+from sqlalchemy import delete, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from deckhand.battles.driver import get_driver_connection
 from deckhand.game_api.battles import GameBattle
 from deckhand.players.battle_rules import is_rated
 from deckhand.players.models import PlayerBattle, RecordedPlayer
 
 MAX_HISTORY_LENGTH = 1000
 
+COPY_BATTLES = "COPY player_battles (player_tag, battle_time, is_rated, battle) FROM STDIN"
 UPSERT_PLAYER = text("""
     INSERT INTO recorded_players AS stored (tag, fetched_at, expires_at, poll_until, next_poll_at)
     VALUES (:tag, :fetched_at, :expires_at, :poll_until, :next_poll_at)
@@ -77,19 +79,14 @@ async def insert_new_battles(
     stored_times = set(
         await session.scalars(player_times.where(PlayerBattle.battle_time >= min(battle_by_time)))
     )
-    rows = [
-        {
-            "player_tag": tag,
-            "battle_time": time,
-            "is_rated": is_rated(battle),
-            "battle": battle.model_dump_json(exclude_defaults=True),
-        }
-        for time, battle in battle_by_time.items()
-        if time not in stored_times
-    ]
-    if not rows:
+    new_battles = [battle for time, battle in battle_by_time.items() if time not in stored_times]
+    if not new_battles:
         return
-    await session.execute(insert(PlayerBattle), rows)
+    connection = await get_driver_connection(session)
+    async with connection.cursor() as cursor, cursor.copy(COPY_BATTLES) as copy:
+        for battle in new_battles:
+            json = battle.model_dump_json(exclude_defaults=True)
+            await copy.write_row((tag, battle.time, is_rated(battle), json))
     excess_times = player_times.order_by(PlayerBattle.battle_time.desc()).offset(MAX_HISTORY_LENGTH)
     await session.execute(
         delete(PlayerBattle).where(
