@@ -15,7 +15,7 @@ export function useWarDeckPlan(
   tag: string,
   options: PlanOptions,
 ): UseQueryResult<WarDeckPlan> {
-  return useQuery<WarDeckPlan>({
+  return useQuery({
     queryKey: ['warDeckPlan', useAccountId(), tag, options],
     queryFn: ({signal}) =>
       callApi('get', '/players/{tag}/war-decks', {

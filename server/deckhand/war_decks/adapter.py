@@ -47,7 +47,7 @@ class DeckAdapter:
             decks[rows, slots] = best_cards[rows, slots]
             is_option[rows, slots] = False
             is_option[rows] &= substitutes[rows] != decks[rows, slots, None, None]
-        return decks[is_available[decks].all(axis=1)]
+        return np.asarray(decks[is_available[decks].all(axis=1)])
 
 
 def _calculate_slot_fits(pair_battles: FloatArray, decks: CardIndexes) -> FloatArray:

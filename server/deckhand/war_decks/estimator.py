@@ -77,7 +77,8 @@ class DeckEstimator:
 
     def _get_level_gaps(self, decks: CardIndexes) -> FloatArray:
         if self.opponent_level is None:
-            return np.zeros(len(decks))
+            # Assume opponents at the player's usual level, so that levels still rank the decks.
+            return np.asarray(self.pool.level_gaps[decks].mean(axis=1))
         return np.asarray(self._levels[decks].mean(axis=1) - self.opponent_level)
 
     def _sum_form_changes(self, decks: CardIndexes) -> FloatArray:
@@ -98,7 +99,7 @@ class DeckEstimator:
             & self._balance.has_essential_roles(decks)
         ]
         _, first_rows = np.unique(pack_decks(decks), return_index=True)
-        return decks[np.sort(first_rows)[:MAX_META_DECKS]]
+        return np.asarray(decks[np.sort(first_rows)[:MAX_META_DECKS]])
 
     def _build_membership(self, decks: CardIndexes) -> NDArray[np.float32]:
         membership = np.zeros((len(decks), len(self._levels)), dtype=np.float32)

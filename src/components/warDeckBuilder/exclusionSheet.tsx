@@ -21,11 +21,7 @@ export function ExclusionSheet({
   const ownedCards = useLinkedProfile()?.cards;
   const [options, setOptions] = useState(initialOptions);
   const cards = useMemo(
-    () =>
-      ownedCards &&
-      [...ownedCards]
-        .sort((first, second) => second.level - first.level)
-        .map(({cardId}) => getCard(cardId)),
+    () => ownedCards?.map(({cardId}) => getCard(cardId)),
     [getCard, ownedCards],
   );
 

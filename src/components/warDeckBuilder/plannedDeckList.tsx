@@ -56,7 +56,13 @@ export function PlannedDeckList({
   }
 
   function replaceDeck(deck: PlannedWarDeck, option: WarDeckOption): void {
-    onOptionsChange(lockDeck(unlockDeck(options, deck.deckKey), option));
+    const newDecks = decks.map(each =>
+      each.deckKey === deck.deckKey ? option : each,
+    );
+    onOptionsChange({
+      ...options,
+      lockedDeckKeys: newDecks.map(each => each.deckKey),
+    });
     setComparedDeck(null);
   }
 

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCardCatalog} from '~/api/cards';
 import type {Card} from '~/api/schema';
-import {CardPickerSheet} from '~/components/cards/cardPicker';
 import {CardTile} from '~/components/cards/cardTile';
 import {AppText} from '~/components/ui/appText';
 import {Button} from '~/components/ui/button';
@@ -23,6 +22,7 @@ import {useIsNarrowScreen} from '~/hooks/useIsNarrowScreen';
 import {useReplacements} from '~/hooks/useReplacements';
 import {useWarDecksStore} from '~/store/warDecksStore';
 import {colors, MIN_TOUCH_SIZE, spacing} from '~/theme';
+import {ReplacementSheet} from './replacementSheet';
 
 const TILE_WIDTH = 30;
 
@@ -121,18 +121,14 @@ export function ConflictRow({
           onPress={() => swapCard(suggestion)}
         />
       )}
-      <CardPickerSheet
-        isVisible={isChoosing}
-        title={t('warDecks.conflict.sheetTitle', {name})}
-        header={
-          <AppText variant="caption">
-            {t('warDecks.conflict.sheetHint')}
-          </AppText>
-        }
-        cards={replacements}
-        onPick={swapCard}
-        onClose={() => setIsChoosing(false)}
-      />
+      {isChoosing && replacements && (
+        <ReplacementSheet
+          cardName={name}
+          replacements={replacements}
+          onPick={swapCard}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </Inset>
   );
 }

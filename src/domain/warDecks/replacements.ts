@@ -24,6 +24,16 @@ const ROLE_PRIORITY: Card['roles'] = [
   'cycle',
   'splash',
 ];
+/** These work only in decks that are designed around them. The server has the same list. */
+const SPECIALIST_CARD_NAMES = [
+  'Clone',
+  'Elixir Collector',
+  'Freeze',
+  'Goblin Curse',
+  'Mirror',
+  'Rage',
+  'Sparky',
+];
 const MAX_ELIXIR_DIFFERENCE = 1;
 const MAX_LEVEL_DEFICIT = 2;
 
@@ -58,6 +68,7 @@ export function rankReplacements(
 
   // In order of importance; lower is better.
   const getSortKeys = (other: Card): number[] => [
+    Number(SPECIALIST_CARD_NAMES.includes(other.name)),
     Number(mainRole !== undefined && !other.roles.includes(mainRole)),
     Number(isWinCondition(other) !== isWinCondition(card)),
     Number((levelById.get(other.id) ?? minLevel) < minLevel),

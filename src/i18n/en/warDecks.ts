@@ -37,7 +37,8 @@ export const warDecks = {
     swapped: 'Swapped {{removed}} for {{added}}',
     choose: 'Choose a swap for {{name}} in deck {{number}}',
     sheetTitle: 'Swap {{name}}',
-    sheetHint: 'Unused cards, best fit first',
+    bestFits: 'Best fits',
+    allUnused: 'All unused cards',
   },
   picker: {
     title: 'Deck {{number}}',
@@ -66,7 +67,7 @@ export const warDecks = {
     defaultName: 'War set {{number}}',
     saved: 'Saved {{name}}',
     savedMessage: 'Its decks are in My decks too.',
-    current: 'Open',
+    current: 'Current',
     incomplete_one: '1 deck was deleted',
     incomplete_other: '{{count}} decks were deleted',
     renameTitle: 'Rename set',
@@ -88,7 +89,7 @@ export const warDecks = {
     expectedWinRate: 'Expected wins',
     expected: 'expected',
     meanLevel: 'Your level',
-    opponentLevel: 'Ladder rivals',
+    opponentLevel: 'Rivals’ level',
     hint: 'Tap a card to leave it out. Lock a deck to keep it.',
     level: 'Level {{level}}',
     metaDeck: 'Meta deck',
@@ -102,7 +103,7 @@ export const warDecks = {
     alternativesLabel: 'Other options for deck {{number}}',
     alternativesTitle: 'Other options',
     alternativesHint:
-      'These fit with your other decks. The one you pick gets locked, and the unlocked decks are picked again around it.',
+      'These fit with your other three decks. Picking one locks all four, so the others stay as they are.',
     noAlternatives: 'No other deck fits',
     noAlternativesMessage:
       'No other meta deck can be made from the cards that are left. Leave out a card to get a different set.',
