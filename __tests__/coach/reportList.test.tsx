@@ -3,6 +3,7 @@ import {addCoachRoutes} from '../../dev/fakeServer/coachRoutes';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {FAKE_PLAYER_TAGS} from '../../dev/fakeServer/playersRoutes';
 import {createCoachReport} from '../../dev/fakeServer/sampleCoachReport';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp} from '../../dev/testing/renderApp';
 
 const route = ['CoachReports'];
@@ -16,18 +17,16 @@ async function openList() {
   return server;
 }
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', {name}));
-
-function submitName(name) {
-  pressButton('Rename Monday');
+async function submitName(name) {
+  await pressButton('Rename Monday');
   fireEvent.changeText(screen.getByDisplayValue('Monday'), name);
-  pressButton('Save');
+  await pressButton('Save');
 }
 
 it('renames a report', async () => {
   await openList();
 
-  submitName('  Bait week ');
+  await submitName('  Bait week ');
 
   expect(await screen.findByText('Bait week')).toBeVisible();
 });
@@ -36,7 +35,7 @@ it('keeps the typed name when renaming fails', async () => {
   const server = await openList();
   server.replyWithError('patch', '/coach/reports/{report_id}');
 
-  submitName('Bait week');
+  await submitName('Bait week');
 
   expect(await screen.findByText(/server had a problem/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Bait week')).toBeOnTheScreen();
@@ -45,8 +44,8 @@ it('keeps the typed name when renaming fails', async () => {
 it('deletes a report after asking', async () => {
   await openList();
 
-  pressButton('Delete Monday');
-  pressButton('Delete');
+  await pressButton('Delete Monday');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No reports yet')).toBeVisible();
 });

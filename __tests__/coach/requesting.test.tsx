@@ -1,10 +1,11 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {addDays} from 'date-fns/addDays';
 import {set} from 'date-fns/set';
 import {navigationRef} from '~/navigation/navigationRef';
 import {addCoachRoutes} from '../../dev/fakeServer/coachRoutes';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {FAKE_PLAYER_TAGS} from '../../dev/fakeServer/playersRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
 
@@ -19,12 +20,8 @@ function createServer(options) {
   return server;
 }
 
-async function pressCoachMe() {
-  fireEvent.press(await screen.findByRole('button', {name: 'Coach me'}));
-}
-
 async function readReportAndReturn() {
-  await pressCoachMe();
+  await pressButton('Coach me');
   await screen.findByText('Your next session');
   await act(async () => navigationRef.goBack());
 }
@@ -32,7 +29,7 @@ async function readReportAndReturn() {
 it('opens a report on the linked player and the latest session', async () => {
   const {server} = await renderApp(SESSION_TAB);
 
-  await pressCoachMe();
+  await pressButton('Coach me');
 
   expect(await screen.findByText('Your next session')).toBeVisible();
   expect(
@@ -48,7 +45,7 @@ it('acceptance check 6: a second free report opens the paywall, with the local u
   await renderApp({...SESSION_TAB, server: createServer({unlockTime})});
   await readReportAndReturn();
 
-  await pressCoachMe();
+  await pressButton('Coach me');
 
   expect(
     await screen.findByText('The next one unlocks tomorrow at 1:00 AM.'),
@@ -61,7 +58,7 @@ it('gives Pro a second report on the same day', async () => {
   await renderAppAs('pro', {...SESSION_TAB, server});
   await readReportAndReturn();
 
-  await pressCoachMe();
+  await pressButton('Coach me');
 
   await screen.findByText('Your next session');
   expect(navigationRef.getCurrentRoute().params).toEqual({reportId: 'new-2'});
@@ -71,7 +68,7 @@ it('says why there is no report', async () => {
   const {server} = await renderApp(SESSION_TAB);
   server.replyWithError('post', '/coach/reports', 409, 'not_enough_battles');
 
-  await pressCoachMe();
+  await pressButton('Coach me');
 
   expect(await screen.findByText(/needs three 1v1 battles/)).toBeOnTheScreen();
 });

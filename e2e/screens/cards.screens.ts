@@ -1,24 +1,12 @@
-import type {Page} from '@playwright/test';
 import {
   filterMapByCard,
   openArchetypeMap,
   openCard,
   openCards,
 } from '../support/cardScreens';
-import {captureScreen, test} from '../support/fixtures';
+import {captureScreen, captureSection, test} from '../support/fixtures';
 
 const SERVER_ERROR = {status: 500, json: {code: 'internal_error', message: ''}};
-
-async function captureSection(
-  page: Page,
-  heading: string,
-  name: string,
-): Promise<void> {
-  await page
-    .getByRole('heading', {name: heading})
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(page, name);
-}
 
 test('card list', async ({page, context}) => {
   await openCards(page);

@@ -1,21 +1,10 @@
 import type {Page} from '@playwright/test';
 import {pressButton} from '../support/accounts';
 import {openNewReport, openReportList} from '../support/coach';
-import {captureScreen, test} from '../support/fixtures';
+import {captureScreen, captureSection, test} from '../support/fixtures';
 import {SAMPLE_PLAYERS} from '../support/samplePlayers';
 
 const SERVER_ERROR = {status: 500, json: {code: 'internal_error', message: ''}};
-
-async function captureSection(
-  page: Page,
-  heading: string,
-  name: string,
-): Promise<void> {
-  await page
-    .getByRole('heading', {name: heading})
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(page, name);
-}
 
 /** A review needs battles between two reports, so this adds one about the report's own plan. */
 async function addPlanReview(page: Page): Promise<void> {

@@ -73,3 +73,15 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     path: `screenshots/${page.viewportSize()?.width}/${name}.png`,
   });
 }
+
+/** Scrolls `heading` to the top, then captures the screen. */
+export async function captureSection(
+  page: Page,
+  heading: string,
+  name: string,
+): Promise<void> {
+  await page
+    .getByRole('heading', {name: heading})
+    .evaluate(element => element.scrollIntoView());
+  await captureScreen(page, name);
+}

@@ -21,7 +21,7 @@ const REPORT_KEY = ['coachReport'];
 
 export function useCoachReports(): UseQueryResult<CoachReportList> {
   const accountId = useAccountId();
-  return useQuery<CoachReportList>({
+  return useQuery({
     queryKey: [...LIST_KEY, accountId],
     queryFn: ({signal}) => callApi('get', '/coach/reports', {signal}),
     persister: getOfflinePersister(),
@@ -31,7 +31,7 @@ export function useCoachReports(): UseQueryResult<CoachReportList> {
 }
 
 export function useCoachReport(id: string): UseQueryResult<CoachReport> {
-  return useQuery<CoachReport>({
+  return useQuery({
     queryKey: [...REPORT_KEY, id],
     queryFn: ({signal}) =>
       callApi('get', '/coach/reports/{report_id}', {

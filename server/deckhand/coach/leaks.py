@@ -8,7 +8,7 @@ from deckhand.battles.modes import MetaMode
 from deckhand.cards.catalog import CardCatalog
 from deckhand.coach.battles import CoachBattle, cite_battles, group_battles, group_by_archetype
 from deckhand.coach.finding_schemas import CoachLeak, CoachLeakHotspot, LeakDimension
-from deckhand.coach.significance import create_rank_test
+from deckhand.coach.significance import MIN_SIGNIFICANT_BATTLES, create_rank_test
 from deckhand.meta.archetypes import classify_deck
 from deckhand.meta.deck_names import name_deck
 from deckhand.meta.snapshot import MetaSnapshot
@@ -87,7 +87,8 @@ def _find_hotspots(battles: Sequence[CoachBattle], catalog: CardCatalog) -> list
                 other_median_leak=round(other_leak, 1),
                 battle_count=len(group.battles),
                 battle_ids=cite_battles(group.battles),
-                is_significant=p_value * len(groups) <= FALSE_POSITIVE_RATE,
+                is_significant=len(group.battles) >= MIN_SIGNIFICANT_BATTLES
+                and p_value * len(groups) <= FALSE_POSITIVE_RATE,
             )
     return list(hotspot_by_dimension.values())
 

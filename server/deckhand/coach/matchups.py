@@ -7,13 +7,12 @@ from deckhand.cards.catalog import CardCatalog
 from deckhand.cards.schemas import CardRole
 from deckhand.coach.battles import CoachBattle, build_record, group_battles, group_by_archetype
 from deckhand.coach.finding_schemas import CoachMatchup, CoachMatchups
-from deckhand.coach.significance import ContrastTest, create_result_test
+from deckhand.coach.significance import MIN_SIGNIFICANT_BATTLES, ContrastTest, create_result_test
 from deckhand.players.battle_rules import get_card_ids
 
 MIN_MATCHUP_REPORT_BATTLES = 10
 MIN_ARCHETYPE_BATTLES = 3
 MIN_CARD_BATTLES = 5
-MIN_SIGNIFICANT_BATTLES = 8
 MAX_LISTED_MATCHUPS = 3
 # The chance of calling any archetype, or any card, a significant weakness when none is.
 FALSE_POSITIVE_RATE = 0.1

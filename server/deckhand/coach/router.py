@@ -6,7 +6,7 @@ from limits import parse
 
 from deckhand.auth.dependencies import CurrentOwner
 from deckhand.coach.queries import load_report, load_reports
-from deckhand.coach.quota import find_unlock_time
+from deckhand.coach.quota import check_quota, find_unlock_time
 from deckhand.coach.schemas import (
     CoachRenameRequest,
     CoachReport,
@@ -38,6 +38,10 @@ async def create_coach_report(
     await enforce_rate_limit(
         resources, limit=REQUEST_LIMIT_PER_OWNER, name="coach_report", key=str(owner.id)
     )
+    # An early refusal costs no game API request; `create_report` checks again under a lock.
+    await check_quota(session, owner, now=datetime.now(UTC))
+    # Returns the connection to the pool during the wait for the game API.
+    await session.commit()
     report = await create_report(session, body, owner=owner, game_api=game_api, snapshot=snapshot)
     return build_report(report)
 

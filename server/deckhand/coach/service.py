@@ -10,7 +10,7 @@ from deckhand.coach.finding_schemas import CoachFindings
 from deckhand.coach.models import StoredReport
 from deckhand.coach.notes import write_notes
 from deckhand.coach.queries import find_previous_report
-from deckhand.coach.quota import check_quota, consume_quota
+from deckhand.coach.quota import consume_quota
 from deckhand.coach.review import PreviousPlan
 from deckhand.coach.schemas import CoachNotes, CoachReport, CoachReportRequest, CoachReportSummary
 from deckhand.errors import ApiError
@@ -29,8 +29,6 @@ async def create_report(
     snapshot: MetaSnapshot,
 ) -> StoredReport:
     now, tag = datetime.now(UTC), request.player_tag
-    # An early refusal costs no game API request; `consume_quota` checks again under a lock.
-    await check_quota(session, owner, now=now)
     player = (await game_api.fetch_player(tag)).value
     log = await fetch_log(session, game_api, tag)
     history = (await merge_log(session, tag, log, limit=MAX_COACH_BATTLES)).value

@@ -4,11 +4,13 @@ import math
 from collections.abc import Mapping, Sequence
 from statistics import NormalDist
 
-from scipy.stats import rankdata
+import numpy as np
 
 from deckhand.coach.battles import CoachBattle
 
 STANDARD_NORMAL = NormalDist()
+# The normal approximation is too rough to call a smaller group significant.
+MIN_SIGNIFICANT_BATTLES = 8
 
 
 class ContrastTest:
@@ -46,7 +48,11 @@ def create_result_test(battles: Sequence[CoachBattle]) -> ContrastTest:
 def create_rank_test(value_by_id: Mapping[str, float]) -> ContrastTest:
     """The Wilcoxon rank-sum test. A small p-value means that the group's values are higher."""
     count = len(value_by_id)
-    scores = (-rankdata(list(value_by_id.values()))).tolist()
+    values = list(value_by_id.values())
+    # Ties share their mean rank. Importing `scipy.stats` for this would slow every API start.
+    sorted_values = np.sort(values)
+    ranks = (sorted_values.searchsorted(values) + sorted_values.searchsorted(values, "right")) / 2
+    scores = (-ranks).tolist()
     return ContrastTest(
         dict(zip(value_by_id, scores, strict=True)),
         dict.fromkeys(value_by_id, count * (count + 1) / 12),

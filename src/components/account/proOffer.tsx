@@ -51,14 +51,14 @@ export function ProOffer({checkout}: ProOfferProps): ReactElement {
           onPress={() => plan && checkout.purchase(plan.id)}
         />
       }>
-      {reason === 'coachLimit' && (
-        <CoachLimitBanner destination="CoachReports" />
-      )}
       <AccountHero
         picture={<ProCrest />}
         title={t('account.paywall.heading')}
         message={t('account.paywall.intro')}
       />
+      {reason === 'coachLimit' && (
+        <CoachLimitBanner destination="CoachReports" />
+      )}
       {isOnline ? (
         <AccountBanner />
       ) : (

@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import type {CoachDeckChoice} from '~/api/schema';
 import {AppText} from '~/components/ui/appText';
 import {Panel} from '~/components/ui/panel';
-import {formatDecimal} from '~/domain/format';
+import {formatDecimal, formatPercent} from '~/domain/format';
 import {spacing} from '~/theme';
+import {getWinRate} from './coachLabels';
 import {DeckOption} from './deckOption';
 
 interface DeckChoicePanelProps {
@@ -28,6 +29,10 @@ export function DeckChoicePanel({
         <AppText color="textSecondary">
           {t(`coach.deckChoice.verdicts.${verdict}`, {
             name: alternative?.name ?? '',
+            ownWinRate: formatPercent(
+              current.record && getWinRate(current.record),
+              0,
+            ),
           })}{' '}
           {t('coach.deckChoice.opponentLevel', {
             level: formatDecimal(opponentLevel),

@@ -117,7 +117,7 @@ export const coach = {
     gain: 'points of win rate',
     against: 'Against your last {{count}} opponents.',
     helpsAgainst: 'It helps most against {{name}}.',
-    losses: 'Losses where it would have helped',
+    losses: 'Losses where it could help most',
     none: 'No card you own clearly improves this deck against the opponents you meet.',
     builder: 'Builder',
     copy: 'Copy deck',
@@ -131,7 +131,8 @@ export const coach = {
     verdicts: {
       switch: '{{name}} suits your card levels better.',
       switchBack: 'You did clearly better with {{name}}.',
-      stayOnRecord: 'Your own record leaves too little to gain from {{name}}.',
+      stayOnRecord:
+        'You already win {{ownWinRate}} with your deck, so {{name}} has little to add.',
       stayOnEstimate: 'No meta deck you own is clearly better at your levels.',
       stayUntilUpgraded:
         '{{name}} is stronger, but you still lack levels, evolutions or heroes for it.',
