@@ -7,8 +7,9 @@ import {
   FAKE_PLAYER_TAGS,
   SAMPLE_PROFILE,
 } from '../../dev/fakeServer/playersRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
-import {pressButton, selectSegment} from '../decks/deckScreen';
+import {selectSegment} from '../decks/deckScreen';
 
 async function renderAdvisor(tier, changes = {}) {
   const server = createFakeServer();

@@ -6,8 +6,8 @@ import {
   FAKE_PLAYER_TAGS,
   SAMPLE_PROFILE,
 } from '../../dev/fakeServer/playersRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';
-import {pressButton} from '../decks/deckScreen';
 
 const PROFILE_ROUTE = ['PlayerProfile', {playerTag: FAKE_PLAYER_TAGS.member}];
 

@@ -7,8 +7,9 @@ import {
   SAMPLE_PROFILE,
 } from '../../dev/fakeServer/playersRoutes';
 import {getSampleCardIds} from '../../dev/fakeServer/sampleDecks';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';
-import {pressButton, selectSegment} from '../decks/deckScreen';
+import {selectSegment} from '../decks/deckScreen';
 
 function renderStats(options = {}) {
   return renderApp({

@@ -8,7 +8,7 @@ import type {UpgradeAdvice} from './schema';
 export function useUpgradeAdvice(
   tag: string | null,
 ): UseQueryResult<UpgradeAdvice> {
-  return useQuery<UpgradeAdvice>({
+  return useQuery({
     queryKey: ['upgradeAdvice', useAccountId(), tag],
     queryFn:
       tag === null

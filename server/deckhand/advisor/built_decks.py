@@ -1,14 +1,14 @@
 """Assembles decks from upgraded cards, for a player who can play few meta decks."""
 
 from deckhand.advisor.advised_player import AdvisedPlayer
-from deckhand.advisor.deck_fit import DeckFit, pad_deck, sort_by_win_rate
+from deckhand.advisor.deck_fit import DeckFit, fit_unlisted_deck, pad_deck, sort_by_win_rate
 from deckhand.builder.deck_balance import DeckBalance
 from deckhand.builder.fill import NotEnoughCardsError, fill_deck
 from deckhand.cards.schemas import CardRole
 from deckhand.meta.deck_names import name_decks
 
 MAX_BUILT_DECKS = 3
-MAX_CORES = 5
+MAX_CORES = 12
 # A deck with fewer new cards than this repeats one that the player is already shown.
 MIN_NEW_CARDS = 2
 
@@ -30,7 +30,10 @@ def build_decks(
         if is_new and balance.has_essential_roles(indexes).all():
             decks.append(card_ids)
     named_decks = list(zip(name_decks(decks, player.snapshot.catalog), decks, strict=True))
-    fits = [DeckFit(player, name, card_ids) for name, card_ids in named_decks[len(shown_fits) :]]
+    fits = [
+        fit_unlisted_deck(player, name, card_ids)
+        for name, card_ids in named_decks[len(shown_fits) :]
+    ]
     return sort_by_win_rate(fits)[:MAX_BUILT_DECKS]
 
 

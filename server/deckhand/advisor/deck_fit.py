@@ -23,6 +23,7 @@ class DeckFit:
     player: AdvisedPlayer
     name: str
     card_ids: list[int]
+    base_win_rate: float
     meta_deck: MetaDeck | None = None
 
     @cached_property
@@ -61,7 +62,7 @@ class DeckFit:
     @cached_property
     def form_deficit(self) -> int:
         """The special slots left empty that both the usual deck and the player's own deck fill."""
-        if self.meta_deck is None:
+        if self.meta_deck is None or not self.missing_forms or not self.player.special_card_count:
             return 0
         usual_count = self.player.count_special_cards(self.meta_deck.deck.cards)
         required_count = min(usual_count, self.player.special_card_count)
@@ -72,10 +73,6 @@ class DeckFit:
         """A meta deck counts each unready card at `min_level`."""
         min_level = self.player.min_level if self.meta_deck else 0
         return fmean(max(self._get_level(id_) or 0, min_level) for id_ in self.card_ids)
-
-    @cached_property
-    def base_win_rate(self) -> float:
-        return self.player.snapshot.estimate_win_rate(MetaMode.LADDER, pad_deck(self.card_ids))
 
     @cached_property
     def expected_win_rate(self) -> float:
@@ -113,6 +110,11 @@ class DeckFit:
     def _get_level(self, card_id: int) -> int | None:
         card = self.player.card_by_id.get(card_id)
         return card.level if card else None
+
+
+def fit_unlisted_deck(player: AdvisedPlayer, name: str, card_ids: list[int]) -> DeckFit:
+    win_rate = player.snapshot.estimate_win_rate(MetaMode.LADDER, pad_deck(card_ids))
+    return DeckFit(player, name, card_ids, win_rate)
 
 
 def pad_deck(card_ids: list[int]) -> list[int]:

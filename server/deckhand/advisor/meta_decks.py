@@ -19,9 +19,15 @@ MAX_NEAR_WIN_RATE_DEFICIT = 0.02
 
 
 def fit_meta_decks(player: AdvisedPlayer, deck_list: MetaDeckList) -> list[DeckFit]:
+    if not deck_list.items:
+        return []
+    decks = [[card.card_id for card in item.deck.cards] for item in deck_list.items]
+    win_rates = player.snapshot.estimate_win_rates(
+        MetaMode.LADDER, player.snapshot.vocabulary.get_indexes(decks)
+    )
     return [
-        DeckFit(player, item.name, [card.card_id for card in item.deck.cards], item)
-        for item in deck_list.items
+        DeckFit(player, item.name, card_ids, win_rate, item)
+        for item, card_ids, win_rate in zip(deck_list.items, decks, win_rates.tolist(), strict=True)
     ]
 
 
@@ -37,7 +43,7 @@ def select_near_decks(player: AdvisedPlayer, fits: list[DeckFit]) -> list[DeckFi
     candidates = (
         fit
         for fit in sorted(fits, key=lambda fit: len(fit.unready_card_ids))
-        if (fit.unready_card_ids or (fit.missing_forms and fit.form_deficit))
+        if (fit.unready_card_ids or fit.form_deficit)
         and fit.base_win_rate >= average_win_rate - MAX_NEAR_WIN_RATE_DEFICIT
         and set(fit.card_ids) != set(player.current_card_ids)
     )

@@ -2,7 +2,7 @@
 
 from deckhand.advisor.advised_player import AdvisedPlayer
 from deckhand.advisor.built_decks import build_decks
-from deckhand.advisor.deck_fit import DeckFit, pad_deck
+from deckhand.advisor.deck_fit import DeckFit, fit_unlisted_deck, pad_deck
 from deckhand.advisor.meta_decks import fit_meta_decks, select_near_decks, select_playable_decks
 from deckhand.advisor.schemas import UpgradeAdvice
 from deckhand.advisor.upgrades import rank_form_unlocks, rank_upgrades
@@ -51,4 +51,6 @@ def _fit_current_deck(player: AdvisedPlayer) -> DeckFit | None:
     card_ids = player.current_card_ids
     if not card_ids:
         return None
-    return DeckFit(player, name_deck(pad_deck(card_ids), player.snapshot.catalog), card_ids)
+    return fit_unlisted_deck(
+        player, name_deck(pad_deck(card_ids), player.snapshot.catalog), card_ids
+    )

@@ -1,5 +1,4 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
@@ -13,6 +12,7 @@ import {
 } from '~/domain/collection';
 import {joinDetails} from '~/domain/format';
 import {spacing} from '~/theme';
+import {NoCardMatchState} from '../cards/noCardMatchState';
 import {DataStamp} from '../ui/dataStamp';
 import {EmptyState} from '../ui/emptyState';
 import type {QueryState} from '../ui/queryView';
@@ -57,6 +57,10 @@ export function CollectionGrid({
   const isComplete =
     options.status === 'missing' && countByStatus(collection, 'missing') === 0;
 
+  function showAllCards(): void {
+    onChangeOptions({...DEFAULT_COLLECTION_OPTIONS, order: options.order});
+  }
+
   return (
     <>
       <ScreenList
@@ -99,21 +103,19 @@ export function CollectionGrid({
           <Skeleton key={row} height={cellWidth * 1.8} />
         ))}
         empty={
-          <EmptyState
-            icon={isComplete ? PartyPopper : SearchX}
-            title={t(
-              isComplete ? 'stats.collection.complete' : 'decks.picker.noMatch',
-            )}
-            action={{
-              label: t('decks.picker.showAll'),
-              variant: 'blue',
-              onPress: () =>
-                onChangeOptions({
-                  ...DEFAULT_COLLECTION_OPTIONS,
-                  order: options.order,
-                }),
-            }}
-          />
+          isComplete ? (
+            <EmptyState
+              icon={PartyPopper}
+              title={t('stats.collection.complete')}
+              action={{
+                label: t('decks.picker.showAll'),
+                variant: 'blue',
+                onPress: showAllCards,
+              }}
+            />
+          ) : (
+            <NoCardMatchState onShowAll={showAllCards} />
+          )
         }
         ListFooterComponent={
           profile && !isFiltered ? <TowerTroopsPanel profile={profile} /> : null

@@ -1,13 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '~/hooks/useIsOnline';
 import {useTagLookup} from '~/hooks/useTagLookup';
 import {useAppNavigation} from '~/navigation/navigationHooks';
 import {TagField} from '../players/tagField';
-import {Banner} from '../ui/banner';
 import {Button} from '../ui/button';
+import {OfflineBanner} from '../ui/offlineBanner';
 import {Panel} from '../ui/panel';
 
 /** Opens the profile once it has loaded, so that a mistyped tag can be corrected in place. */
@@ -34,14 +33,7 @@ export function LookupForm(): ReactElement {
         error={error}
         onSubmit={findPlayer}
       />
-      {!isOnline && (
-        <Banner
-          tone="notice"
-          icon={WifiOff}
-          title={t('common.offlineTitle')}
-          message={t('players.lookup.offline')}
-        />
-      )}
+      {!isOnline && <OfflineBanner message={t('players.lookup.offline')} />}
       <Button
         icon={Search}
         label={t('players.lookup.submit')}
