@@ -121,9 +121,9 @@ describe('Stats', () => {
   it('shows what the next level of a card costs', async () => {
     await renderStats();
     selectSegment('Collection');
-    fireEvent.changeText(screen.getByLabelText('Search cards'), 'hog rider');
+    fireEvent.changeText(screen.getByLabelText('Search cards'), 'fireball');
 
-    await pressButton(/^Hog Rider, Level/);
+    await pressButton(/^Fireball, Level/);
 
     expect(screen.getByText('380 to go')).toBeTruthy();
     expect(screen.getByLabelText('40,000 gold')).toBeTruthy();
