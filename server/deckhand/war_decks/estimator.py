@@ -22,14 +22,14 @@ MAX_CHANGED_CARDS = 3
 # The win model has no terms for synergy, so it overrates a deck that nobody plays. Each card that
 # differs from the nearest meta deck multiplies the odds of winning by this: 1.5 points at 50%.
 CHANGED_CARD_ODDS_RATIO = 0.94
+# A deck without a small spell loses to swarms, which the card terms do not capture: 3 points.
+NO_SMALL_SPELL_ODDS_RATIO = 0.88
+# The win model treats all gaps beyond `MAX_LEVEL_GAP` alike, but each further level still costs.
+EXCESS_LEVEL_ODDS_RATIO = 0.8
 # The slope of the logit function at 50%.
 LOG_ODDS_PER_WIN_RATE = 4
 # Exceeds any difference in win rate, so a deck that lacks an essential role is a last resort.
 MISSING_ROLE_PENALTY = 1.0
-# A deck without one loses to swarms, which the win model's card terms do not capture.
-NO_SMALL_SPELL_PENALTY = 0.03
-# The win model treats all gaps beyond `MAX_LEVEL_GAP` alike, but each further level still costs.
-PENALTY_PER_EXCESS_LEVEL = 0.05
 
 
 class DeckEstimator:
@@ -49,24 +49,22 @@ class DeckEstimator:
 
     def estimate_win_rates(self, decks: CardIndexes) -> FloatArray:
         snapshot = self.pool.snapshot
-        win_rates = snapshot.estimate_win_rates(self.pool.mode, decks)
+        level_gaps = self._get_level_gaps(decks)
         # As odds ratios, the adjustments cannot take a win rate outside 0 to 1.
-        form_odds_ratios = np.exp(LOG_ODDS_PER_WIN_RATE * self._sum_form_changes(decks))
-        change_odds_ratios = CHANGED_CARD_ODDS_RATIO ** self.count_changed_cards(decks)
-        win_weights = win_rates * form_odds_ratios * change_odds_ratios
-        win_rates = win_weights / (win_weights + 1 - win_rates)
-        return snapshot.win_model.adjust_rates_for_levels(win_rates, self._get_level_gaps(decks))
+        odds_ratios = (
+            np.exp(LOG_ODDS_PER_WIN_RATE * self._sum_form_changes(decks))
+            * CHANGED_CARD_ODDS_RATIO ** self.count_changed_cards(decks)
+            * np.where(self._is_small_spell[decks].any(axis=1), 1, NO_SMALL_SPELL_ODDS_RATIO)
+            * EXCESS_LEVEL_ODDS_RATIO ** (-level_gaps - MAX_LEVEL_GAP).clip(min=0)
+        )
+        win_rates = snapshot.estimate_win_rates(self.pool.mode, decks)
+        win_rates = win_rates * odds_ratios / (win_rates * odds_ratios + 1 - win_rates)
+        return snapshot.win_model.adjust_rates_for_levels(win_rates, level_gaps)
 
     def score_decks(self, decks: CardIndexes) -> FloatArray:
         """Return each deck's term of the objective that the solver maximizes."""
         lacks_role = ~self._balance.has_essential_roles(decks)
-        excess_levels = (-self._get_level_gaps(decks) - MAX_LEVEL_GAP).clip(min=0)
-        penalties = (
-            MISSING_ROLE_PENALTY * lacks_role
-            + NO_SMALL_SPELL_PENALTY * ~self._is_small_spell[decks].any(axis=1)
-            + PENALTY_PER_EXCESS_LEVEL * excess_levels
-        )
-        return np.asarray(self.estimate_win_rates(decks) - penalties)
+        return self.estimate_win_rates(decks) - MISSING_ROLE_PENALTY * lacks_role
 
     def count_changed_cards(self, decks: CardIndexes) -> NDArray[np.intp]:
         """Return the distance to the nearest meta deck, at most `MAX_CHANGED_CARDS` + 1."""

@@ -5,9 +5,8 @@ import {MetaStamp} from '~/components/cardStats/metaStamp';
 import {Banner} from '~/components/ui/banner';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
-import {Skeleton} from '~/components/ui/skeleton';
+import {SkeletonPanels} from '~/components/ui/skeleton';
 import {usePlanOptions} from '~/hooks/usePlanOptions';
-import {radii} from '~/theme';
 import {PlanControls} from './planControls';
 import {PlannedDeckList} from './plannedDeckList';
 import {PlanSummary} from './planSummary';
@@ -44,9 +43,7 @@ export function PlanScreen({playerTag}: PlanScreenProps): ReactElement {
       <PlanControls options={options} onChange={setOptions} />
       <QueryView
         query={query}
-        skeleton={SKELETON_HEIGHTS.map((height, index) => (
-          <Skeleton key={index} height={height} radius={radii.panel} />
-        ))}>
+        skeleton={<SkeletonPanels heights={SKELETON_HEIGHTS} />}>
         {plan => (
           <>
             {plan.missingCardCount > 0 && (

@@ -85,7 +85,7 @@ export const warDecks = {
       '32 different cards from your collection, picked to win the most at your levels.',
     noTag: 'The builder picks four decks from your own cards and levels.',
     summaryTitle: 'Your best set',
-    info: 'We fit the most played decks to your cards, then pick the four that share no card and win the most together.\n\nEach expected win rate starts from the deck’s ladder battles, or from how its cards do when it has few. It then counts your levels against ladder opponents at your trophies, and your evolutions and heroes. Each card that differs from a meta deck takes off about 1.5 points, because that version is untested.\n\nWar opponents also spread their best cards over four decks, so you may win more than this.',
+    info: 'We fit the most played decks to your cards, then pick the four that share no card and win the most together.\n\nEach expected win rate starts from the deck’s ladder battles, or from how its cards do when it has few. It then counts your levels against ladder opponents at your trophies, and your evolutions and heroes. Each card that differs from a meta deck takes off about 1.5 points, because that version is untested, and having no small spell takes off about 3.\n\nWar opponents also spread their best cards over four decks, so you may win more than this.',
     expectedWinRate: 'Expected wins',
     expected: 'expected',
     meanLevel: 'Your level',
