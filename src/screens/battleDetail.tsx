@@ -6,6 +6,7 @@ import {MissingBattleState} from '~/components/battles/missingBattleState';
 import {Button} from '~/components/ui/button';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
+import {SkeletonPanels} from '~/components/ui/skeleton';
 import {formatDateTime, joinDetails} from '~/domain/format';
 import {useBattle} from '~/hooks/useBattle';
 import {useAppNavigation, useRouteParams} from '~/navigation/navigationHooks';
