@@ -9,10 +9,9 @@ import {StaleProfileBanner} from '~/components/stats/profileStates';
 import {NoTagState} from '~/components/ui/noTagState';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
-import {Skeleton} from '~/components/ui/skeleton';
+import {SkeletonPanels} from '~/components/ui/skeleton';
 import {useIsPro} from '~/hooks/useIsPro';
 import {useLinkedTag} from '~/store/profileStore';
-import {radii} from '~/theme';
 
 const SKELETON_HEIGHTS = [150, 52, 380];
 
@@ -45,9 +44,7 @@ export function UpgradeAdvisorScreen(): ReactElement {
     <Screen title={title} onRefresh={query.refetch}>
       <QueryView
         query={query}
-        skeleton={SKELETON_HEIGHTS.map(height => (
-          <Skeleton key={height} height={height} radius={radii.panel} />
-        ))}>
+        skeleton={<SkeletonPanels heights={SKELETON_HEIGHTS} />}>
         {advice => (
           <>
             <StaleProfileBanner profile={advice} />

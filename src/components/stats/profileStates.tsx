@@ -2,20 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlayerProfile} from '~/api/schema';
 import {formatDateTime} from '~/domain/format';
-import {radii} from '~/theme';
 import {Banner} from '../ui/banner';
-import {Skeleton} from '../ui/skeleton';
+import {SkeletonPanels} from '../ui/skeleton';
 
 const SKELETON_HEIGHTS = [250, 150, 240];
 
 export function ProfileSkeleton(): ReactElement {
-  return (
-    <>
-      {SKELETON_HEIGHTS.map(height => (
-        <Skeleton key={height} height={height} radius={radii.panel} />
-      ))}
-    </>
-  );
+  return <SkeletonPanels heights={SKELETON_HEIGHTS} />;
 }
 
 interface StaleProfileBannerProps {
