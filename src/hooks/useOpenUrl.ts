@@ -6,14 +6,12 @@ export function useOpenUrl(): (url: string) => void {
   const {t} = useTranslation();
   const {linking} = useServices();
   return url => {
-    linking
-      .openUrl(url)
-      .catch(() =>
-        showToast({
-          tone: 'error',
-          title: t('account.linkFailed'),
-          message: url,
-        }),
-      );
+    linking.openUrl(url).catch(() =>
+      showToast({
+        tone: 'error',
+        title: t('account.linkFailed'),
+        message: url,
+      }),
+    );
   };
 }

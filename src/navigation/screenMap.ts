@@ -1,6 +1,4 @@
 import type {ComponentType} from 'react';
 
 /** One component per route. A screen reads its params with `useRouteParams`. */
-export type ScreenMap<ParamList> = Partial<
-  Record<keyof ParamList, ComponentType>
->;
+export type ScreenMap<ParamList> = Record<keyof ParamList, ComponentType>;
