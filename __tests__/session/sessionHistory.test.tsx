@@ -3,6 +3,7 @@ import {navigationRef} from '~/navigation/navigationRef';
 import {useProfileStore} from '~/store/profileStore';
 import {createResults} from '../../dev/fakeServer/battleFactories';
 import {replyWithBattles} from '../../dev/fakeServer/battlesRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {restartApp} from '../../dev/testing/renderApp';
 import {
   renderSession,
@@ -19,9 +20,6 @@ const fridayBattles = createResults('L', {
 
 const renderHistory = () =>
   renderSession([...fridayBattles, ...tuesdayBattles], {route: HISTORY});
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
-
 async function renameTuesday(name) {
   await pressButton('Rename Tuesday evening');
   fireEvent.changeText(screen.getByLabelText('Name'), name);

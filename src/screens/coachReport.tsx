@@ -6,9 +6,8 @@ import {ReportActions} from '~/components/coach/reportActions';
 import {ReportBody} from '~/components/coach/reportBody';
 import {QueryView} from '~/components/ui/queryView';
 import {Screen} from '~/components/ui/screen';
-import {Skeleton} from '~/components/ui/skeleton';
+import {SkeletonPanels} from '~/components/ui/skeleton';
 import {useAppNavigation, useRouteParams} from '~/navigation/navigationHooks';
-import {radii} from '~/theme';
 
 const SKELETON_HEIGHTS = [124, 330, 260];
 
@@ -34,9 +33,7 @@ export function CoachReportScreen(): ReactElement {
       }>
       <QueryView
         query={query}
-        skeleton={SKELETON_HEIGHTS.map(height => (
-          <Skeleton key={height} height={height} radius={radii.panel} />
-        ))}>
+        skeleton={<SkeletonPanels heights={SKELETON_HEIGHTS} />}>
         {loadedReport => <ReportBody report={loadedReport} />}
       </QueryView>
     </Screen>

@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,6 +6,7 @@ import {CoachLimitBanner} from '~/components/coach/coachLimitBanner';
 import {AppText} from '~/components/ui/appText';
 import {Banner} from '~/components/ui/banner';
 import {Button} from '~/components/ui/button';
+import {OfflineBanner} from '~/components/ui/offlineBanner';
 import {Row} from '~/components/ui/row';
 import {Screen} from '~/components/ui/screen';
 import {TextButton} from '~/components/ui/textButton';
@@ -62,12 +62,7 @@ export function ProOffer({checkout}: ProOfferProps): ReactElement {
       {isOnline ? (
         <AccountBanner />
       ) : (
-        <Banner
-          tone="notice"
-          icon={WifiOff}
-          title={t('common.offlineTitle')}
-          message={t('account.paywall.offline')}
-        />
+        <OfflineBanner message={t('account.paywall.offline')} />
       )}
       {plan && (
         <>
