@@ -1,9 +1,5 @@
-import {
-  createTestEmail,
-  pressButton,
-  signInAs,
-  TEST_PASSWORD,
-} from './support/accounts';
+import {createTestEmail, signInAs, TEST_PASSWORD} from './support/accounts';
+import {pressLastButton} from './support/actions';
 import {expect, openApp, openTab, test} from './support/fixtures';
 import {SAMPLE_PLAYERS} from './support/samplePlayers';
 
@@ -16,11 +12,11 @@ test('the banner leads through sign-up and purchase to an ad-free list', async (
   const banners = page.getByTestId('houseBanner');
   await banners.first().click();
 
-  await pressButton(page, 'Sign up to continue');
+  await pressLastButton(page, 'Sign up to continue');
   await page.getByLabel('Email', {exact: true}).fill(createTestEmail());
   await page.getByLabel('Password', {exact: true}).fill(TEST_PASSWORD);
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'Start Pro');
+  await pressLastButton(page, 'Create account');
+  await pressLastButton(page, 'Start Pro');
   await expect(page.getByText('Pro is on')).toBeVisible();
 
   const ninthCopyButton = page.getByRole('button', {name: /^Copy/}).nth(8);
@@ -34,10 +30,10 @@ test('Delete data empties local storage and removes the account', async ({
   const email = await signInAs(page, 'pro');
   await openApp(page, {playerTag: SAMPLE_PLAYERS.winningRun.tag});
   await openTab(page, 'More');
-  await pressButton(page, 'Settings');
+  await pressLastButton(page, 'Settings');
 
-  await pressButton(page, /Delete data/);
-  await pressButton(page, 'Delete');
+  await pressLastButton(page, /Delete data/);
+  await pressLastButton(page, 'Delete');
 
   await expect(page.getByText('Browse decks first')).toBeVisible();
   const login = await page.request.post('/auth/login', {

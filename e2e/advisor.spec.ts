@@ -1,4 +1,4 @@
-import {pressButton} from './support/decks';
+import {pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {SAMPLE_PLAYERS} from './support/samplePlayers';
 import {openAdvisor, selectSegment} from './support/stats';

@@ -1,10 +1,6 @@
 import {signInAs} from './support/accounts';
-import {
-  clickButton,
-  HOG_LINK,
-  importLink,
-  openBuilder,
-} from './support/builder';
+import {pressButton} from './support/actions';
+import {HOG_LINK, importLink, openBuilder} from './support/builder';
 import {expect, openTab, test} from './support/fixtures';
 import {SAMPLE_PLAYERS} from './support/samplePlayers';
 
@@ -13,15 +9,15 @@ test('builds a deck from a suggestion and Fill, and keeps it across a restart', 
 }) => {
   await openBuilder(page);
 
-  await clickButton(page, /^Add /);
-  await clickButton(page, 'Fill');
+  await pressButton(page, /^Add /);
+  await pressButton(page, 'Fill');
   await expect(page.getByText('Expected win rate')).toBeVisible();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await page.reload();
   await openTab(page, 'Builder');
 
   await expect(page.getByText('8 of 8 cards')).toBeVisible();
-  await clickButton(page, 'My decks');
+  await pressButton(page, 'My decks');
   await expect(page.getByTestId('saved-deck')).toHaveCount(1);
 });
 

@@ -1,4 +1,4 @@
-import {pressButton} from './support/accounts';
+import {pressLastButton} from './support/actions';
 import {openNewReport} from './support/coach';
 import {expect, test} from './support/fixtures';
 import {SAMPLE_PLAYERS} from './support/samplePlayers';
@@ -16,18 +16,18 @@ test('acceptance check 6: a free player reads one report, then meets the paywall
     page.getByRole('button', {name: 'Elixir trainer'}),
   ).toBeVisible();
   for (let screenCount = 0; screenCount < 3; screenCount++) {
-    await pressButton(page, 'Back');
+    await pressLastButton(page, 'Back');
   }
 
-  await pressButton(page, 'Coach me');
+  await pressLastButton(page, 'Coach me');
   await expect(page.getByRole('button', {name: 'Restore'})).toBeVisible();
   await expect(page.getByText(/The next one unlocks/)).toBeVisible();
 
-  await pressButton(page, 'Reports');
-  await pressButton(page, /^Rename Report of/);
+  await pressLastButton(page, 'Reports');
+  await pressLastButton(page, /^Rename Report of/);
   await page.getByRole('textbox', {name: 'Name'}).fill('Tilt week');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Delete Tilt week');
-  await pressButton(page, 'Delete');
+  await pressLastButton(page, 'Save');
+  await pressLastButton(page, 'Delete Tilt week');
+  await pressLastButton(page, 'Delete');
   await expect(page.getByText('No reports yet')).toBeVisible();
 });

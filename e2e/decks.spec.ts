@@ -1,10 +1,10 @@
 import type {Page} from '@playwright/test';
 import type {MetaDeckList} from '~/api/schema';
+import {pressButton} from './support/actions';
 import {
   getDeckRows,
   getTopDeckRow,
   openMostPlayedDeck,
-  pressButton,
   submitTag,
 } from './support/decks';
 import {expect, openApp, test} from './support/fixtures';

@@ -1,5 +1,6 @@
 import type {PlayerProfile} from '../src/api/schema';
-import {pressButton, submitTag} from './support/decks';
+import {pressButton} from './support/actions';
+import {submitTag} from './support/decks';
 import {expect, openTab, test} from './support/fixtures';
 import {SAMPLE_PLAYERS} from './support/samplePlayers';
 import {lookUpPlayer, openLookup, selectSegment} from './support/stats';

@@ -1,4 +1,5 @@
-import {pressButton, signInAs} from './support/accounts';
+import {signInAs} from './support/accounts';
+import {pressLastButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {SAMPLE_PLAYERS} from './support/samplePlayers';
 import {
@@ -13,11 +14,11 @@ test('repeated cards are swapped out and the set is saved', async ({page}) => {
   await openWarDeckCheck(page, null);
   await expect(page.getByText('2 repeated cards')).toBeVisible();
 
-  await pressButton(page, /^Swap Ice Spirit for .* in deck 2/);
-  await pressButton(page, /^Swap The Log for .* in deck 1/);
+  await pressLastButton(page, /^Swap Ice Spirit for .* in deck 2/);
+  await pressLastButton(page, /^Swap The Log for .* in deck 1/);
   await expect(page.getByText('No repeated cards so far.')).toBeVisible();
   await addMetaDecks(page, [3, 4]);
-  await pressButton(page, 'Save set');
+  await pressLastButton(page, 'Save set');
 
   await expect(page.getByTestId('war-deck-set')).toContainText('War set 1');
 });
@@ -38,13 +39,13 @@ test('a Pro player locks a deck, leaves out a card and saves 32 different cards'
     name: new RegExp(`^${label?.split(',')[0]},`),
   });
 
-  await pressButton(page, 'Lock deck 4');
+  await pressLastButton(page, 'Lock deck 4');
   await card.click();
 
   await expect(card).toHaveCount(0);
   await expect(page.getByRole('button', {name: /^Unlock deck/})).toHaveCount(1);
-  await pressButton(page, 'Save set');
-  await pressButton(page, 'Open saved set');
+  await pressLastButton(page, 'Save set');
+  await pressLastButton(page, 'Open saved set');
 
   await expect(page.getByText('Ready for war')).toBeVisible();
 });
@@ -54,7 +55,7 @@ test('a free player gets a preview that leads to the paywall', async ({
 }) => {
   await openWarDeckBuilder(page, SAMPLE_PLAYERS.ranked.tag);
 
-  await pressButton(page, /^Unlock/);
+  await pressLastButton(page, /^Unlock/);
 
   await expect(page.getByRole('heading', {name: /Deckhand Pro/})).toBeVisible();
 });

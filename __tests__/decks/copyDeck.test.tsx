@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createSampleDeck} from '../../dev/fakeServer/sampleDecks';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp} from '../../dev/testing/renderApp';
-import {pressButton} from './deckScreen';
 
 const HOG_LINK =
   'https://link.clashroyale.com/en?clashroyale://copyDeck?deck=26000014;26000038;26000010;26000021;27000000;26000030;28000000;28000011&slots=0;0;0;0;0;0;0;0&tt=159000000';

@@ -9,8 +9,9 @@ import {
   HOG_CYCLE,
   LOG_BAIT,
 } from '../../dev/fakeServer/sampleDecks';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp} from '../../dev/testing/renderApp';
-import {pressButton, selectSegment} from './deckScreen';
+import {selectSegment} from './deckScreen';
 
 const openDeck = (deck, options) =>
   renderApp({route: ['DeckDetail', {deck}], ...options});

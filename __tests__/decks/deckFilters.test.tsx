@@ -2,13 +2,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import bundledCardList from '~/assets/cards.json';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {SAMPLE_DECK_LIST} from '../../dev/fakeServer/metaRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, restartApp, setOnline} from '../../dev/testing/renderApp';
-import {
-  createServerWithList,
-  getRowNames,
-  pressButton,
-  selectSegment,
-} from './deckScreen';
+import {createServerWithList, getRowNames, selectSegment} from './deckScreen';
 
 async function filterByCard(section, name) {
   await pressButton('Filters');

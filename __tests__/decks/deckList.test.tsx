@@ -1,13 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {navigationRef} from '~/navigation/navigationRef';
 import {SAMPLE_META_DECKS} from '../../dev/fakeServer/metaRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp} from '../../dev/testing/renderApp';
 import {renderAppAs} from '../../dev/testing/renderAppAs';
 import {
   createServerWithList,
   getRowNames,
   getRows,
-  pressButton,
   selectSegment,
   waitForRequests,
 } from './deckScreen';

@@ -1,12 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, restartApp, setOnline} from '../../dev/testing/renderApp';
-import {
-  createServerWithList,
-  getRowNames,
-  pressButton,
-  selectSegment,
-} from './deckScreen';
+import {createServerWithList, getRowNames, selectSegment} from './deckScreen';
 
 async function restartOffline() {
   const {server, services} = await renderApp();

@@ -1,6 +1,5 @@
 import {
   fireEvent,
-  fireEventAsync,
   screen,
   waitFor,
   within,
@@ -8,10 +7,6 @@ import {
 import {queryClient} from '~/api/queryClient';
 import {createFakeServer} from '../../dev/fakeServer/createFakeServer';
 import {SAMPLE_DECK_LIST} from '../../dev/fakeServer/metaRoutes';
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
 
 export async function waitForRequests() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));

@@ -1,8 +1,8 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {useProfileStore} from '~/store/profileStore';
 import {FAKE_PLAYER_TAGS} from '../../dev/fakeServer/playersRoutes';
+import {pressButton} from '../../dev/testing/actions';
 import {renderApp, setOnline} from '../../dev/testing/renderApp';
-import {pressButton} from './deckScreen';
 
 async function submitTag(text) {
   await fireEventAsync.changeText(

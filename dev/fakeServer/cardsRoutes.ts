@@ -45,7 +45,7 @@ function createCardStat(name: string, wins: number, losses: number): CardStat {
   };
 }
 
-export const SAMPLE_CARD_STAT_LIST: CardStatList = {
+const SAMPLE_CARD_STAT_LIST: CardStatList = {
   ...SAMPLE_META_CONTEXT,
   items: [
     createCardStat('The Log', 33_280, 30_720),

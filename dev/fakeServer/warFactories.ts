@@ -26,7 +26,7 @@ export function createParticipant(
   };
 }
 
-export function createStanding(changes: Partial<WarStanding>): WarStanding {
+function createStanding(changes: Partial<WarStanding>): WarStanding {
   return {
     clanTag: FAKE_CLAN_TAGS.open,
     name: 'Night Harbor',

@@ -1,10 +1,6 @@
 import {signInAs} from '../support/accounts';
-import {
-  clickButton,
-  HOG_LINK,
-  importLink,
-  openBuilder,
-} from '../support/builder';
+import {pressButton} from '../support/actions';
+import {HOG_LINK, importLink, openBuilder} from '../support/builder';
 import {captureScreen, expect, test} from '../support/fixtures';
 import {SAMPLE_PLAYERS} from '../support/samplePlayers';
 
@@ -16,31 +12,31 @@ test('building and saving', async ({page}) => {
   await openBuilder(page, SAMPLE_PLAYERS.winningRun.tag);
   await expect(page.getByTestId('suggestion').first()).toBeVisible();
   await captureScreen(page, 'builder-empty');
-  await clickButton(page, 'All cards');
-  await clickButton(page, 'Skeletons');
+  await pressButton(page, 'All cards');
+  await pressButton(page, 'Skeletons');
   await captureScreen(page, 'builder-picker');
-  await clickButton(page, 'Done');
-  await clickButton(page, /^Add /);
-  await clickButton(page, /^Add /);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Add /);
+  await pressButton(page, /^Add /);
   await expect(page.getByTestId('suggestion').first()).toBeVisible();
   await captureScreen(page, 'builder-partial');
-  await clickButton(page, 'Fill');
+  await pressButton(page, 'Fill');
   await expect(page.getByText('Expected win rate')).toBeVisible();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await captureScreen(page, 'builder-full');
-  await clickButton(page, 'Arrange');
+  await pressButton(page, 'Arrange');
   await captureScreen(page, 'builder-arrange');
-  await clickButton(page, 'Done');
-  await clickButton(page, /^Tower troop/);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Tower troop/);
   await captureScreen(page, 'builder-tower-troop');
-  await clickButton(page, /Cannoneer/);
-  await clickButton(page, 'Save');
+  await pressButton(page, /Cannoneer/);
+  await pressButton(page, 'Save');
   await captureScreen(page, 'builder-save-changes');
-  await clickButton(page, 'New deck');
-  await clickButton(page, 'My decks');
+  await pressButton(page, 'New deck');
+  await pressButton(page, 'My decks');
   await captureScreen(page, 'my-decks');
-  await clickButton(page, /^Delete /);
-  await clickButton(page, /^Delete /);
+  await pressButton(page, /^Delete /);
+  await pressButton(page, /^Delete /);
   await captureScreen(page, 'my-decks-empty');
 });
 
@@ -50,10 +46,10 @@ test('import and deck check', async ({page}) => {
   await expect(page.getByRole('button', {name: 'Use this deck'})).toBeVisible();
   await captureScreen(page, 'builder-import-error');
   await page.getByLabel('Deck link').fill(THREE_CHAMPIONS_LINK);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await expect(page.getByText(/^Swap /).first()).toBeVisible();
   await captureScreen(page, 'builder-deck-check');
-  await clickButton(page, /^Slot 4/);
+  await pressButton(page, /^Slot 4/);
   await expect(page.getByText(/^No recorded deck/)).toBeVisible();
   await page.getByTestId('suggestion').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'builder-pair-fallback');
@@ -64,7 +60,7 @@ test('loading, error and offline', async ({page, context}) => {
   await openBuilder(page);
   await captureScreen(page, 'builder-loading');
   await page.route(SUGGESTIONS_URL, route => route.fulfill({status: 500}));
-  await clickButton(page, 'Mode: Ladder');
+  await pressButton(page, 'Mode: Ladder');
   await page.getByRole('radio', {name: 'Ranked'}).last().click();
   await page.getByRole('button', {name: 'Retry'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'builder-error');

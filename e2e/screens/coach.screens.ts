@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pressButton} from '../support/accounts';
+import {pressLastButton} from '../support/actions';
 import {openNewReport, openReportList} from '../support/coach';
 import {captureScreen, captureSection, test} from '../support/fixtures';
 import {SAMPLE_PLAYERS} from '../support/samplePlayers';
@@ -26,19 +26,19 @@ test('report, paywall and list', async ({page, context}) => {
   await openNewReport(page, SAMPLE_PLAYERS.tilt.tag);
   await captureScreen(page, 'coach-report');
   await captureSection(page, 'Tilt', 'coach-tilt');
-  await pressButton(page, /^See \d+ battles/);
+  await pressLastButton(page, /^See \d+ battles/);
   await captureScreen(page, 'coach-battles');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
+  await pressLastButton(page, 'Back');
 
-  await pressButton(page, 'Coach me');
+  await pressLastButton(page, 'Coach me');
   await page.getByText(/The next one unlocks/).waitFor();
   await captureScreen(page, 'coach-paywall');
-  await pressButton(page, 'Reports');
+  await pressLastButton(page, 'Reports');
   await captureScreen(page, 'coach-list');
-  await pressButton(page, /^Delete Report of/);
+  await pressLastButton(page, /^Delete Report of/);
   await captureScreen(page, 'coach-delete');
-  await pressButton(page, 'Cancel');
+  await pressLastButton(page, 'Cancel');
   await context.setOffline(true);
   await captureScreen(page, 'coach-list-offline');
 });
@@ -65,7 +65,7 @@ test('list without reports', async ({page}) => {
   await page.getByText('No reports yet').waitFor();
   await captureScreen(page, 'coach-list-empty');
   await page.route('**/coach/reports', route => route.fulfill(SERVER_ERROR));
-  await pressButton(page, 'Coach me');
+  await pressLastButton(page, 'Coach me');
   await page.getByText('No report this time').first().waitFor();
   await captureScreen(page, 'coach-request-failed');
 });

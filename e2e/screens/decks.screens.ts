@@ -1,10 +1,6 @@
 import type {Page} from '@playwright/test';
-import {
-  getDeckRows,
-  openMostPlayedDeck,
-  pressButton,
-  submitTag,
-} from '../support/decks';
+import {pressButton} from '../support/actions';
+import {getDeckRows, openMostPlayedDeck, submitTag} from '../support/decks';
 import {captureScreen, expect, openApp, test} from '../support/fixtures';
 import {ERROR_TAGS, SAMPLE_PLAYERS} from '../support/samplePlayers';
 

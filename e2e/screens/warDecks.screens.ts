@@ -1,4 +1,5 @@
-import {pressButton, signInAs} from '../support/accounts';
+import {signInAs} from '../support/accounts';
+import {pressLastButton} from '../support/actions';
 import {captureScreen, expect, test} from '../support/fixtures';
 import {SAMPLE_PLAYERS} from '../support/samplePlayers';
 import {
@@ -17,9 +18,9 @@ test('war deck check from war battles', async ({page}) => {
     page.getByRole('button', {name: /last war decks/}),
   ).toBeVisible();
   await captureScreen(page, 'war-decks-empty');
-  await pressButton(page, 'Use my last war decks');
+  await pressLastButton(page, 'Use my last war decks');
   await captureScreen(page, 'war-decks-imported');
-  await pressButton(page, 'Change deck 1');
+  await pressLastButton(page, 'Change deck 1');
   await page.getByRole('radio', {name: 'War', exact: true}).click();
   await captureScreen(page, 'war-decks-picker-war');
   await page.getByRole('radio', {name: 'Saved'}).click();
@@ -31,14 +32,14 @@ test('war deck check with conflicts', async ({page}) => {
   await openWarDeckCheck(page, null);
   await expect(page.getByRole('button', {name: /^Swap /})).toHaveCount(4);
   await captureScreen(page, 'war-decks-conflicts');
-  await pressButton(page, 'Choose a swap for The Log in deck 1');
+  await pressLastButton(page, 'Choose a swap for The Log in deck 1');
   await captureScreen(page, 'war-decks-swap-picker');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Add deck 3');
+  await pressLastButton(page, 'Close');
+  await pressLastButton(page, 'Add deck 3');
   await captureScreen(page, 'war-decks-picker-meta');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
   await addMetaDecks(page, [3, 4]);
-  await pressButton(page, 'Save set');
+  await pressLastButton(page, 'Save set');
   await page.getByTestId('war-deck-set').scrollIntoViewIfNeeded();
   await captureScreen(page, 'war-decks-saved');
 });
@@ -48,17 +49,17 @@ test('war deck builder', async ({page, context}) => {
   await openWarDeckBuilder(page, playerTag);
   await expect(page.getByTestId('planned-deck')).toHaveCount(4);
   await captureScreen(page, 'war-builder');
-  await pressButton(page, 'Other options for deck 2');
+  await pressLastButton(page, 'Other options for deck 2');
   await captureScreen(page, 'war-builder-alternatives');
-  await pressButton(page, /^Use /);
-  await pressButton(page, 'Leave out');
+  await pressLastButton(page, /^Use /);
+  await pressLastButton(page, 'Leave out');
   await page
     .getByRole('dialog')
     .getByRole('button', {name: /, Level/})
     .first()
     .click();
   await captureScreen(page, 'war-builder-exclusions');
-  await pressButton(page, 'Done');
+  await pressLastButton(page, 'Done');
   await expect(page.getByRole('button', {name: 'Save set'})).toBeEnabled();
   await page
     .getByRole('button', {name: /^Unlock deck/})
@@ -69,8 +70,8 @@ test('war deck builder', async ({page, context}) => {
   await page.getByRole('button', {name: 'Reset'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'war-builder-offline');
   await context.setOffline(false);
-  await pressButton(page, 'Save set');
-  await pressButton(page, 'Open saved set');
+  await pressLastButton(page, 'Save set');
+  await pressLastButton(page, 'Open saved set');
   await captureScreen(page, 'war-decks-ready');
 });
 
@@ -86,14 +87,14 @@ test('war deck builder loading and failing', async ({page}) => {
   await page.route(PLAN_URL, () => {});
   await openWarDeckBuilder(page, playerTag);
   await captureScreen(page, 'war-builder-loading');
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await page.route(PLAN_URL, route =>
     route.fulfill({
       status: 503,
       json: {code: 'game_api_maintenance', message: ''},
     }),
   );
-  await pressButton(page, /War deck builder/);
+  await pressLastButton(page, /War deck builder/);
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await captureScreen(page, 'war-builder-error');
 });

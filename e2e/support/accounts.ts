@@ -44,11 +44,3 @@ export async function signInAs(
   }, token);
   return email;
 }
-
-/** Clicks the last match, which is the dialog's button when a row has the same name. */
-export async function pressButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).last().click();
-}

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from './actions';
 import {openApp, openTab} from './fixtures';
 
 export const HOG_LINK =
@@ -12,15 +13,8 @@ export async function openBuilder(
   await openTab(page, 'Builder');
 }
 
-export async function clickButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).first().click();
-}
-
 export async function importLink(page: Page, text: string): Promise<void> {
-  await clickButton(page, 'Import deck');
+  await pressButton(page, 'Import deck');
   await page.getByLabel('Deck link').fill(text);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
 }

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pressButton} from './accounts';
+import {pressLastButton} from './actions';
 import {openApp, openTab} from './fixtures';
 
 export async function openNewReport(
@@ -8,7 +8,7 @@ export async function openNewReport(
 ): Promise<void> {
   await openApp(page, {playerTag});
   await openTab(page, 'Session');
-  await pressButton(page, 'Coach me');
+  await pressLastButton(page, 'Coach me');
   await page.getByRole('heading', {name: 'Your next session'}).waitFor();
 }
 
@@ -18,5 +18,5 @@ export async function openReportList(
 ): Promise<void> {
   await openApp(page, {playerTag});
   await openTab(page, 'More');
-  await pressButton(page, /Coach reports/);
+  await pressLastButton(page, /Coach reports/);
 }

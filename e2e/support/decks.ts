@@ -1,4 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
+import {pressButton} from './actions';
 import {expect} from './fixtures';
 
 export function getDeckRows(page: Page): Locator {
@@ -8,13 +9,6 @@ export function getDeckRows(page: Page): Locator {
 /** FlashList positions recycled cells without reordering them, so the row is found by its rank. */
 export function getTopDeckRow(page: Page): Locator {
   return getDeckRows(page).filter({hasText: /^1\D/});
-}
-
-export async function pressButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).first().click();
 }
 
 /** Opens the most played deck, which has the most figures. */

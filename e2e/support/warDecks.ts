@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pressButton} from './accounts';
+import {pressLastButton} from './actions';
 import {openApp, openTab, seedStore} from './fixtures';
 import {openClanWar} from './war';
 
@@ -28,7 +28,7 @@ export async function openWarDeckBuilder(
 ): Promise<void> {
   await openApp(page, {playerTag});
   await openTab(page, 'More');
-  await pressButton(page, /War deck builder/);
+  await pressLastButton(page, /War deck builder/);
 }
 
 /** Fills each numbered slot with the meta deck that repeats the fewest cards. */
@@ -37,7 +37,7 @@ export async function addMetaDecks(
   numbers: number[],
 ): Promise<void> {
   for (const number of numbers) {
-    await pressButton(page, `Add deck ${number}`);
+    await pressLastButton(page, `Add deck ${number}`);
     await page.getByTestId('deck-choice').first().click();
   }
 }

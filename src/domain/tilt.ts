@@ -2,7 +2,7 @@ import type {Battle} from '~/api/schema';
 
 const WARNING_LOSS_COUNT = 2;
 export const TILT_LOSS_COUNT = 3;
-export const TILT_LEAK_SECONDS = 8;
+const TILT_LEAK_SECONDS = 8;
 
 export type TiltState = 'ok' | 'warning' | 'tilt';
 
