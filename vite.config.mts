@@ -48,22 +48,10 @@ const workletsPlugin: Plugin = {
   },
 };
 
-/** React Native's name for the CSS property is unknown to react-native-web. */
-const backgroundImagePlugin: Plugin = {
-  name: 'background-image',
-  transform: {
-    filter: {code: 'experimental_backgroundImage'},
-    handler: code => ({
-      code: code.replaceAll('experimental_backgroundImage', 'backgroundImage'),
-      map: null,
-    }),
-  },
-};
-
 export default defineConfig(({command}) => ({
   root: 'dev/preview',
   cacheDir: '../../node_modules/.vite',
-  plugins: [workletsPlugin, backgroundImagePlugin, react()],
+  plugins: [workletsPlugin, react()],
   define: {global: 'globalThis', __DEV__: String(command === 'serve')},
   resolve: {
     extensions: EXTENSIONS,

@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import type {Gradient} from '~/theme';
 
 interface GradientFillProps {
@@ -7,10 +8,33 @@ interface GradientFillProps {
 }
 
 /** Paints a vertical gradient behind its siblings. The parent needs `overflow: 'hidden'`. */
-export function GradientFill({gradient}: GradientFillProps): ReactElement {
-  const image = `linear-gradient(${gradient.join(', ')})`;
-  return <View style={[styles.fill, {experimental_backgroundImage: image}]} />;
-}
+export const GradientFill = memo(function VerticalGradient({
+  gradient,
+}: GradientFillProps): ReactElement {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.fill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            {gradient.map((color, index) => (
+              <Stop
+                key={index}
+                offset={index / (gradient.length - 1)}
+                stopColor={color}
+              />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width="100" height="100" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   fill: {position: 'absolute', inset: 0, zIndex: -1, pointerEvents: 'none'},
