@@ -31,4 +31,6 @@ module.exports = {
   ],
   // A screen test's first render transforms the whole app when Jest's cache is cold.
   testTimeout: 120_000,
+  // A worker keeps the modules of finished suites; replacing it bounds the memory of a full run.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -36,6 +36,7 @@ export default defineConfig({
       },
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts', testDir: 'e2e'},
+    {name: 'benchmark', testMatch: '*.benchmark.ts', testDir: 'e2e'},
     ...SCREEN_SIZES.map(viewport => ({
       name: `screens-${viewport.width}`,
       testMatch: '*.screens.ts',
