@@ -8,10 +8,9 @@ import {
   useLinkedBattles,
   useLinkedBattlesQuery,
 } from '~/hooks/useLinkedBattles';
-import {radii} from '~/theme';
 import {EmptyState} from '../ui/emptyState';
 import {QueryView} from '../ui/queryView';
-import {Skeleton} from '../ui/skeleton';
+import {SkeletonPanels} from '../ui/skeleton';
 import {DeckResultsPanel} from './deckResultsPanel';
 import {ModeResultsPanel} from './modeResultsPanel';
 import {TrophyPanel} from './trophyPanel';
@@ -35,7 +34,7 @@ export function BattleResults(): ReactElement {
     <QueryView
       query={query}
       hasBanner={false}
-      skeleton={<Skeleton height={260} radius={radii.panel} />}>
+      skeleton={<SkeletonPanels heights={[260]} />}>
       {() =>
         byMode.length === 0 ? (
           <EmptyState

@@ -20,7 +20,7 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactElement {
   return (
-    <Row>
+    <Row isWrapping={action === undefined}>
       <Row gap="xs" style={styles.titleGroup}>
         <AppText variant="heading" role="heading" style={styles.title}>
           {title}
@@ -40,5 +40,5 @@ export function SectionHeader({
 const styles = StyleSheet.create({
   titleGroup: {flexGrow: 1, flexShrink: 1},
   title: {flexShrink: 1},
-  caption: {flexShrink: 1, textAlign: 'right'},
+  caption: {flexShrink: 1},
 });

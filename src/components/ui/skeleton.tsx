@@ -17,6 +17,8 @@ import {colors, radii, spacing} from '~/theme';
 import {Panel} from './panel';
 import {Row} from './row';
 
+const MIN_HEIGHT_WITH_BODY = 90;
+
 interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
@@ -64,12 +66,17 @@ interface SkeletonPanelsProps {
   heights: number[];
 }
 
-/** One panel-shaped placeholder per height. */
+/** One panel per height, with placeholders for its heading and content. */
 export function SkeletonPanels({heights}: SkeletonPanelsProps): ReactElement {
   return (
     <>
       {heights.map((height, index) => (
-        <Skeleton key={index} height={height} radius={radii.panel} />
+        <Panel key={index} style={{height}}>
+          <Skeleton width="45%" height={16} />
+          {height >= MIN_HEIGHT_WITH_BODY && (
+            <View style={[styles.block, styles.panelBody]} />
+          )}
+        </Panel>
       ))}
     </>
   );
@@ -101,6 +108,7 @@ export function SkeletonGroup({children}: SkeletonGroupProps): ReactElement {
 
 const styles = StyleSheet.create({
   block: {backgroundColor: colors.panelHighlight, opacity: 0.55},
+  panelBody: {flex: 1, borderRadius: radii.inset},
   lines: {flex: 1, gap: spacing.sm},
   group: {gap: spacing.md},
 });
