@@ -62,7 +62,12 @@ export async function seedStore(
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', {name, exact: true}).click();
+  const tab = page.getByRole('tab', {name, exact: true});
+  // A toast slides in across the tab bar and can take the click.
+  await expect(async () => {
+    await tab.click();
+    await expect(tab).toHaveAttribute('aria-selected', 'true', {timeout: 3000});
+  }).toPass();
 }
 
 /** Saves `screenshots/<width>/<name>.png` once fonts, images and springs have settled. */
