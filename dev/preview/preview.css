@@ -36,3 +36,12 @@ body {
 * {
   scrollbar-width: none;
 }
+
+/*
+ * As on a phone, a covered screen keeps its layout. With `display: none` its rows measure 0 px,
+ * and FlashList then renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
