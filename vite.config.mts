@@ -72,6 +72,12 @@ export default defineConfig(({command}) => ({
     chunkSizeWarningLimit: 5000,
     rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
   },
-  server: {port: PREVIEW_PORT, strictPort: true, proxy},
+  server: {
+    port: PREVIEW_PORT,
+    strictPort: true,
+    proxy,
+    // Transforms the app while the API is still starting.
+    warmup: {clientFiles: ['./previewEntry.tsx']},
+  },
   preview: {port: PREVIEW_PORT, strictPort: true, proxy},
 }));
