@@ -15,6 +15,7 @@ import {type CardCategory, selectCategory} from '~/domain/cardCategories';
 import {searchCards} from '~/domain/cardSearch';
 import {useMeasuredWidth} from '~/hooks/useMeasuredWidth';
 import {spacing} from '~/theme';
+import {ListCell} from '../ui/listCell';
 import {SearchField} from '../ui/searchField';
 import {Sheet} from '../ui/sheet';
 import {CardCategoryChips} from './cardCategoryChips';
@@ -69,6 +70,7 @@ export function CardPicker({
       <CardCategoryChips selectedCategory={category} onChange={setCategory} />
       <View onLayout={handleLayout} style={styles.grid}>
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={matchingCards}
           numColumns={columnCount}

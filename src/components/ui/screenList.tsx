@@ -6,6 +6,7 @@ import {
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '~/theme';
+import {ListCell} from './listCell';
 import {QueryBanner, QueryView, type QueryState} from './queryView';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -31,6 +32,7 @@ export function ScreenList<Item>({
   const refreshControl = usePullToRefresh(query?.refetch);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
